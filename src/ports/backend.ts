@@ -1,0 +1,2 @@
+/** Everything that accounts and sync need. */
+export type Backend = Record<string, never>;

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Tappable } from './Tappable';
+import { CORNER, SPACE, useColours } from '@/theme';
+
+interface PanelProps extends ViewProps {
+  /** Makes the whole card one button, so put no other control inside it. */
+  onPress?: () => void;
+}
+
+/** A white card. */
+export function Panel({ onPress, style, ...view }: PanelProps): ReactElement {
+  const { card, shadow } = useColours();
+  const look = [styles.panel, { backgroundColor: card, boxShadow: `0 2px 10px ${shadow}` }, style];
+  return onPress ? (
+    <Tappable onPress={onPress} style={look} {...view} />
+  ) : (
+    <View style={look} {...view} />
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: SPACE.l, gap: SPACE.m, borderRadius: CORNER.card },
+});

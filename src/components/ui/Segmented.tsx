@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Tappable } from './Tappable';
+import { Txt } from './Txt';
+import { CORNER, SPACE, useColours } from '@/theme';
+
+interface SegmentedProps<Value> {
+  /** Read out for the group; not drawn. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Segmented<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedProps<Value>): ReactElement {
+  const { track, fill } = useColours();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: track }]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Tappable
+            key={option.label}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.option, chosen && { backgroundColor: fill }]}
+          >
+            <Txt type="strong" colour={chosen ? 'onFill' : 'muted'} centred>
+              {option.label}
+            </Txt>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.xs, borderRadius: CORNER.field },
+  option: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.m,
+    borderRadius: CORNER.control,
+  },
+});

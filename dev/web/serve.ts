@@ -1,0 +1,3 @@
+import { PREVIEW_URL, startPreview } from './preview';
+
+void startPreview().then(() => console.log(`Tautline is at ${PREVIEW_URL}`));

@@ -1,0 +1,4 @@
+/** Whether an encoder is connected. */
+export function useLinkUp(): boolean {
+  return false;
+}

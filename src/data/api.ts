@@ -60,6 +60,8 @@ export interface Logbook {
     /** By name, archived ones included. */
     list(): ListedAthlete[];
     get(id: string): Athlete | null;
+    /** The exercises that they have sessions of. It reads no session. */
+    exerciseIds(id: string): string[];
     add(draft: AthleteDraft): Athlete;
     addMany(drafts: readonly AthleteDraft[]): void;
     update(id: string, change: Partial<AthleteDraft & Pick<Athlete, 'archived'>>): void;

@@ -171,3 +171,22 @@ export interface SetWithReps {
 }
 
 export type { Trace } from '@/kinematics/types';
+
+/** The kinds of record, under the names that they have in storage and in the cloud. */
+export interface RecordOf {
+  athletes: Athlete;
+  exercises: Exercise;
+  sessions: Session;
+  sets: LiftSet;
+  reps: Repetition;
+}
+
+export type Kind = keyof RecordOf;
+
+export const RECORD_SCHEMAS: { [K in Kind]: z.ZodType<RecordOf[K]> } = {
+  athletes: athleteSchema,
+  exercises: exerciseSchema,
+  sessions: sessionSchema,
+  sets: liftSetSchema,
+  reps: repetitionSchema,
+};

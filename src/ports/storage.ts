@@ -5,6 +5,7 @@ export interface KeyValueStore {
   set(key: string, value: string | Uint8Array): void;
   remove(key: string): void;
   keys(): string[];
+  clear(): void;
   /** Gives back the file's memory. The store opens again on its next use. */
   release(): void;
 }

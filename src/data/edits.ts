@@ -1,0 +1,91 @@
+import { SHELF } from './store/layout';
+import type { Entry } from './store/records';
+import type { Store } from './store/store';
+import type { Kind, RecordOf } from '@/domain/records';
+
+export const OWNER_KEY = 'owner';
+
+type Unstamped<K extends Kind> = Omit<RecordOf[K], 'updatedAt' | 'deleted'> & { id: string };
+
+/** The account that the phone's records belong to. With none, there is no cloud to tell. */
+export const ownerOf = ({ disk }: Store): string | null => disk.text(SHELF.sync, OWNER_KEY) ?? null;
+
+export const justAfter = (instant: string): string =>
+  new Date(Date.parse(instant) + 1).toISOString();
+
+/** Now, or later if need be: an edit outranks the version that it edits, whatever the clock says. */
+function stampOver(store: Store, before: Entry | null): string {
+  const now = new Date(store.now()).toISOString();
+  return before && before.record.updatedAt >= now ? justAfter(before.record.updatedAt) : now;
+}
+
+/** Whether applying `change` would alter `record`. */
+export function alters<T extends object>(record: T, change: Partial<T>): boolean {
+  return (Object.keys(change) as (keyof T)[]).some(
+    (key) =>
+      change[key] !== record[key] && JSON.stringify(change[key]) !== JSON.stringify(record[key]),
+  );
+}
+
+/** Stores a change made on this phone, for sync to send. */
+export function putLocal<K extends Kind>(store: Store, kind: K, entry: Entry<K>): void {
+  store.put(kind, entry);
+  if (ownerOf(store)) store.unsent.mark({ kind, id: entry.record.id });
+}
+
+/** Stores a new record, or a new version of one. */
+export function save<K extends Kind>(store: Store, kind: K, content: Unstamped<K>): RecordOf[K] {
+  const before = store.records.entry(kind, content.id);
+  const record = { ...content, updatedAt: stampOver(store, before), deleted: false } as RecordOf[K];
+  store.disk.transact(() =>
+    putLocal(store, kind, { moves: 0, revision: 0, sampleBytes: 0, ...before, record }),
+  );
+  return record;
+}
+
+/** A person's edit. Does nothing if the record is gone or would stay the same. */
+export function edit<K extends Kind>(
+  store: Store,
+  kind: K,
+  id: string,
+  change: Partial<RecordOf[K]>,
+): void {
+  const record = store.records.live(kind, id);
+  const given = Object.fromEntries(
+    Object.entries(change).filter(([, value]) => value !== undefined),
+  );
+  if (record && alters<object>(record, given)) save(store, kind, { ...record, ...given });
+}
+
+/** A change that keeps `updatedAt`, so that it cannot outrank a person's edit on another phone. */
+export function amend<K extends Kind>(
+  store: Store,
+  kind: K,
+  id: string,
+  change: Partial<RecordOf[K]>,
+): void {
+  const entry = store.records.entry(kind, id);
+  if (!entry || !alters(entry.record, change)) return;
+  store.disk.transact(() =>
+    putLocal(store, kind, { ...entry, record: { ...entry.record, ...change } }),
+  );
+}
+
+/** Deletes one record: softly if a cloud has yet to hear of it, and otherwise for good. */
+export function removeOne(store: Store, kind: Kind, id: string): void {
+  const entry = store.records.entry(kind, id);
+  if (!entry || entry.record.deleted) return;
+  if (!ownerOf(store)) return store.purge({ kind, id });
+  const record = { ...entry.record, deleted: true, updatedAt: stampOver(store, entry) };
+  putLocal(store, kind, { ...entry, record });
+}
+
+export function removeSet(store: Store, id: string): void {
+  for (const rep of store.records.liveChildren('reps', id)) removeOne(store, 'reps', rep.id);
+  removeOne(store, 'sets', id);
+}
+
+export function removeSession(store: Store, id: string): void {
+  for (const set of store.records.liveChildren('sets', id)) removeSet(store, set.id);
+  removeOne(store, 'sessions', id);
+}

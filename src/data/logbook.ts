@@ -1,0 +1,26 @@
+import type { Logbook } from './api';
+import { createReps, createSets } from './corrections';
+import { createPreferences } from './preferences';
+import { createRecording } from './recording';
+import { createAthletes, createExercises } from './roster';
+import { createSessions } from './sessions';
+import { createStore, type StoreOptions } from './store/store';
+
+export function createLogbook(options: StoreOptions): Logbook {
+  const store = createStore(options);
+  const { changes, disk, values } = store;
+  return {
+    subscribe: changes.subscribe,
+    revision: changes.revision,
+    health: () => ({ unsavedWrites: disk.unsavedWrites(), damagedRecords: values.damagedCount() }),
+    retryUnsaved: disk.retry,
+    acknowledgeDamage: values.acknowledgeDamage,
+    ...createPreferences(store),
+    athletes: createAthletes(store),
+    exercises: createExercises(store),
+    sessions: createSessions(store),
+    sets: createSets(store),
+    reps: createReps(store),
+    recording: createRecording(store),
+  };
+}

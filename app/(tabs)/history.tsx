@@ -1,11 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Page } from '@/components/ui';
-import { EncoderPill } from '@/screens/device/EncoderPill';
+import { HistoryScreen, type HistoryFilter } from '@/screens/history/HistoryScreen';
 
 export default function HistoryRoute(): ReactElement {
-  return (
-    <Page tab title="History" actions={<EncoderPill />}>
-      {null}
-    </Page>
-  );
+  const { athleteId, exerciseId } = useLocalSearchParams<HistoryFilter>();
+  return <HistoryScreen athleteId={athleteId} exerciseId={exerciseId} />;
 }

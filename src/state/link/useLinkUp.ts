@@ -1,4 +1,7 @@
+import { useStore } from 'zustand';
+import { useServices } from '../services';
+
 /** Whether an encoder is connected. */
 export function useLinkUp(): boolean {
-  return false;
+  return useStore(useServices().link.store, ({ phase }) => phase === 'connected');
 }

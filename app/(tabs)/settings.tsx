@@ -1,11 +1,1 @@
-import type { ReactElement } from 'react';
-import { Page } from '@/components/ui';
-import { EncoderPill } from '@/screens/device/EncoderPill';
-
-export default function SettingsRoute(): ReactElement {
-  return (
-    <Page tab title="Settings" actions={<EncoderPill />}>
-      {null}
-    </Page>
-  );
-}
+export { SettingsScreen as default } from '@/screens/settings/SettingsScreen';

@@ -1,7 +1,8 @@
 import type { AthleteDraft, ExerciseDraft, Logbook, SessionFacts } from '@/data/api';
 import type { RepFacts, SetFacts } from '@/domain/deriveSet';
 import type { Athlete, Exercise, Trace } from '@/domain/records';
-import { plausibleLift } from './seedLifts';
+import { METHOD_VERSION } from '@/kinematics';
+import { measuredLift, plausibleLift } from './seedLifts';
 
 interface SeedSet {
   loadKg: number;
@@ -27,6 +28,8 @@ export interface SeedPlan {
   exercises?: readonly (Partial<ExerciseDraft> & { name: string })[];
   /** Without `startedAt` they are an hour apart, in order, and the last began an hour ago. */
   sessions?: readonly SeedSession[];
+  /** Simulates each lift and measures it, so it has samples and a velocity close to the one given. */
+  traces?: boolean;
 }
 
 export interface Seeded {
@@ -38,7 +41,7 @@ export interface Seeded {
 
 const HOUR_MS = 3_600_000;
 const SET_MS = 180_000;
-const REP_MS = 3000;
+const REP_MS = 5000;
 const ATHLETE = { bodyMassKg: 80, birthYear: null, notes: '', groups: [] };
 const EXERCISE = { mvtMs: 0.3, includeBodyMass: false, headline: 'propulsive' } as const;
 
@@ -78,14 +81,16 @@ export function seedLogbook(logbook: Logbook, plan: SeedPlan): Seeded {
       targetReps: planned.targetReps ?? null,
       startedAt: after(session.startedAt, place * SET_MS),
       endedAt: null,
-      methodVersion: 1,
+      methodVersion: METHOD_VERSION,
       sampleRateHz: 100,
     };
     const traces = new Map<string, Trace>();
     const reps = planned.mpvs.map((mpv, at): RepFacts => {
       const id = recording.newId(session.startedAt);
+      const { trace, ...figures } = plan.traces ? measuredLift(mpv, at + 1) : plausibleLift(mpv);
+      if (trace) traces.set(id, trace);
       return {
-        ...plausibleLift(mpv),
+        ...figures,
         id,
         setId: set.id,
         recordedAt: after(set.startedAt, (at + 1) * REP_MS),

@@ -3,11 +3,16 @@ import type { Adapters } from '@/ports/adapters';
 import { createAccount } from '@/state/account/account';
 import { createEncoderLink } from '@/state/link/encoderLink';
 import type { Services } from '@/state/services';
+import { isLifting, Training } from '@/state/training/training';
 
 export function buildServices(adapters: Adapters): Services {
-  const { storage, encoder, cues, files, phone, faults, backend } = adapters;
+  const { storage, encoder, cues, files, phone, faults, restAlarm, backend } = adapters;
   const logbook = createLogbook({ storage, randomId: phone.randomId, faults });
   const link = createEncoderLink({ transport: encoder, logbook, phone, faults });
   const account = createAccount({ backend, logbook, phone, faults });
-  return { cues, files, phone, faults, logbook, link, account };
+  const training = new Training({ logbook, link, cues, restAlarm, phone });
+  training.store.subscribe((state, before) => {
+    if (isLifting(state) !== isLifting(before)) account.holdSync(isLifting(state));
+  });
+  return { cues, files, phone, faults, logbook, link, account, training };
 }

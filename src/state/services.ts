@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import type { Account } from './account/account';
 import type { EncoderLink } from './link/encoderLink';
+import type { Training } from './training/training';
 import type { Logbook } from '@/data/api';
 import type { Adapters } from '@/ports/adapters';
 
@@ -9,6 +10,7 @@ export interface Services extends Pick<Adapters, 'cues' | 'files' | 'phone' | 'f
   logbook: Logbook;
   link: EncoderLink;
   account: Account;
+  training: Training;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

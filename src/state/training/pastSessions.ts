@@ -1,0 +1,34 @@
+import { median } from 'simple-statistics';
+import type { Logbook, SessionFilter } from '@/data/api';
+import type { SessionWithSets } from '@/domain/records';
+import type { Workout } from '@/domain/training/workout';
+
+/** Enough sets to outvote an odd one, and few enough to follow a change of technique. */
+const SETS_FOR_RANGE = 9;
+
+export function lastSession(logbook: Logbook, filter: SessionFilter): SessionWithSets | null {
+  for (const entry of logbook.sessions.scan(filter)) return entry;
+  return null;
+}
+
+/** The load with which the athlete last began this exercise. */
+export function lastOpeningLoadKg(
+  logbook: Logbook,
+  athleteId: string,
+  exerciseId: string,
+): number | null {
+  return lastSession(logbook, { athleteId, exerciseId })?.sets[0]?.loadKg ?? null;
+}
+
+/** How far the bar travelled in the first lifter's recent sets of the workout's exercise. */
+export function recentRangeM(logbook: Logbook, workout: Workout): number | null {
+  const filter = { athleteId: workout.lifters[0].athleteId, exerciseId: workout.plan.exerciseId };
+  const leftOut = [workout.set?.id, ...workout.unclaimedSetIds];
+  const ranges: number[] = [];
+  for (const { sets } of logbook.sessions.scan(filter)) {
+    const lifted = sets.filter((set) => set.repCount > 0 && !leftOut.includes(set.id));
+    ranges.push(...lifted.map((set) => set.rangeM));
+    if (ranges.length >= SETS_FOR_RANGE) break;
+  }
+  return ranges.length > 0 ? median(ranges) : null;
+}

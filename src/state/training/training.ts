@@ -1,0 +1,216 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createAnnouncer } from './announcer';
+import { claimSet } from './claimSet';
+import { finishOpenSessions } from './finishOpenSessions';
+import { openSetOf, withNewSet, withoutDeleted } from './openSet';
+import { recentRangeM } from './pastSessions';
+import { createRestCues } from './restCues';
+import { SetRecorder } from './setRecorder';
+import type { Logbook } from '@/data/api';
+import type { SetWithReps } from '@/domain/records';
+import { stillnessToEndMs } from '@/domain/training/handsFree';
+import {
+  afterSet,
+  restEndsAt,
+  sessionIdsOf,
+  withLifter,
+  workoutSchema,
+  type Workout,
+} from '@/domain/training/workout';
+import type { Adapters } from '@/ports/adapters';
+import type { FrameSource } from '@/state/link/encoderLink';
+
+export interface TrainingState {
+  workout: Workout | null;
+  /** False for a workout found at launch, until the user resumes it. */
+  running: boolean;
+  /** The set in progress, from its first repetition on. */
+  live: SetWithReps | null;
+  /** Between Record and Stop in Lab mode. */
+  capturing: boolean;
+}
+
+export function isLifting({ running, workout }: TrainingState): boolean {
+  return running && Boolean(workout?.set);
+}
+
+interface Needs extends Pick<Adapters, 'cues' | 'restAlarm'> {
+  logbook: Logbook;
+  link: FrameSource;
+  phone: Pick<Adapters['phone'], 'onForeground'>;
+}
+
+const iso = (ms: number): string => new Date(ms).toISOString();
+
+/** Runs the workout in progress. It lives outside React, so recording outlasts any screen. */
+export class Training {
+  readonly store: StoreApi<TrainingState>;
+  private readonly logbook: Logbook;
+  private readonly recorder: SetRecorder;
+  private readonly keep: (workout: Workout | null) => void;
+  private readonly restUntil: (endsAtMs: number | null) => void;
+  private stillnessToEndMs = Infinity;
+
+  constructor({ logbook, link, cues, restAlarm, phone }: Needs) {
+    const kept = logbook.memo('workout', workoutSchema);
+    const announcer = createAnnouncer(cues, logbook.settings);
+    this.logbook = logbook;
+    this.keep = (workout) => kept.set(workout);
+    this.restUntil = createRestCues(announcer, restAlarm, phone);
+    this.store = createStore<TrainingState>(() => ({
+      workout: kept.get(),
+      running: false,
+      live: null,
+      capturing: false,
+    }));
+    this.recorder = new SetRecorder(logbook, announcer, {
+      onSaved: (live) => this.show({ live }),
+      onUncalledLift: () => this.onUncalledLift(),
+    });
+    link.onFrame((bytes, direction) => this.onFrames(bytes, direction));
+    link.onBreak(() => this.onBreak());
+    logbook.subscribe(() => this.dropDeleted());
+  }
+
+  /** Starts a workout with its first lifter's first set. */
+  begin(workout: Workout): void {
+    this.finish();
+    this.run(withNewSet(this.logbook, workout, workout.lifters[0].athleteId, iso(Date.now())));
+  }
+
+  resume(): void {
+    this.change((workout) => workout);
+  }
+
+  /** Changes the workout with one of the functions in domain/training/workout. */
+  change(next: (workout: Workout) => Workout): void {
+    const { workout } = this.store.getState();
+    if (workout) this.run(next(workout));
+  }
+
+  startSet(athleteId: string): void {
+    this.change((workout) =>
+      workout.set ? workout : withNewSet(this.logbook, workout, athleteId, iso(Date.now())),
+    );
+  }
+
+  endSet(endedAtMs = Date.now()): void {
+    this.stopCapture();
+    this.change(({ set, ...workout }) => {
+      const ended = { ...workout, set: null };
+      if (!set) return ended;
+      this.logbook.recording.endSet(set.id, iso(endedAtMs));
+      const unclaimed = workout.unclaimedSetIds.includes(set.id);
+      return unclaimed ? ended : afterSet(ended, workout.lifters[0].athleteId, endedAtMs);
+    });
+  }
+
+  /** Sets a lifter's load from now on, their set in progress included. */
+  setLoad(athleteId: string, loadKg: number): void {
+    const { workout, live } = this.store.getState();
+    if (live && workout?.lifters[0].athleteId === athleteId)
+      this.logbook.sets.correct(live.set.id, { loadKg });
+    this.change((current) => withLifter(current, athleteId, { loadKg }));
+  }
+
+  choose(repId: string, choice: 'keep' | 'discard'): void {
+    this.logbook.reps.choose(repId, choice);
+    this.resume();
+  }
+
+  claim(setId: string, athleteId: string | null): void {
+    this.change((workout) => claimSet(this.logbook, workout, setId, athleteId));
+  }
+
+  startCapture(): void {
+    this.recorder.startCapture();
+    this.show({ capturing: true });
+  }
+
+  /** Returns a warning for the user, if the capture deserves one. */
+  stopCapture(): string | null {
+    if (!this.store.getState().capturing) return null;
+    const warning = this.recorder.stopCapture();
+    this.show({ capturing: false });
+    return warning;
+  }
+
+  /** Finishes every session that this phone has open. Returns the workout's stored ones. */
+  finish(): string[] {
+    this.stopCapture();
+    const { workout, running } = this.store.getState();
+    this.run(null);
+    finishOpenSessions(this.logbook, running ? iso(Date.now()) : null);
+    const ids = workout ? [...workout.pastSessionIds, ...sessionIdsOf(workout.lifters)] : [];
+    return ids.filter((id) => this.logbook.sessions.get(id));
+  }
+
+  currentLoadKg(): number | null {
+    return this.store.getState().workout?.lifters[0].loadKg ?? null;
+  }
+
+  barPositionM(): number {
+    return this.recorder.tracker.positionM;
+  }
+
+  private run(workout: Workout | null, running = workout !== null): void {
+    if (!workout) this.recorder.tracker.interrupt();
+    const open = workout && openSetOf(this.logbook, workout);
+    const live = this.recorder.aim(open, workout && recentRangeM(this.logbook, workout));
+    this.show({ workout, live, running });
+    this.keep(workout);
+    this.restUntil(workout && running ? restEndsAt(workout) : null);
+  }
+
+  private show(change: Partial<TrainingState>): void {
+    const { workout, live } = { ...this.store.getState(), ...change };
+    this.stillnessToEndMs =
+      workout && live
+        ? stillnessToEndMs(
+            workout,
+            live.reps,
+            this.recorder.historyRangeM,
+            this.logbook.settings.get(),
+          )
+        : Infinity;
+    this.store.setState(change);
+  }
+
+  private onFrames(bytes: Uint8Array, direction: 1 | -1): void {
+    const { running, capturing } = this.store.getState();
+    if (!running) return;
+    const { tracker } = this.recorder;
+    tracker.feed(bytes, direction);
+    if (capturing && this.recorder.captureIsFull()) this.stopCapture();
+    if (tracker.stillForMs >= this.stillnessToEndMs) this.endSet(Date.now() - tracker.stillForMs);
+  }
+
+  private onBreak(): void {
+    this.recorder.tracker.interrupt();
+    if (!this.store.getState().capturing) return;
+    this.recorder.tracker.stopCapture();
+    this.show({ capturing: false });
+  }
+
+  private onUncalledLift(): void {
+    const { workout } = this.store.getState();
+    if (workout?.plan.mode !== 'auto') return;
+    const started = withNewSet(
+      this.logbook,
+      workout,
+      workout.lifters[0].athleteId,
+      iso(Date.now()),
+    );
+    const inDoubt = workout.lifters.length > 1 && started.set ? [started.set.id] : [];
+    this.run({ ...started, unclaimedSetIds: [...workout.unclaimedSetIds, ...inDoubt] });
+  }
+
+  /** An athlete or the exercise can be deleted, here or by sync, while the workout is open. */
+  private dropDeleted(): void {
+    const { workout, running } = this.store.getState();
+    const left = workout && withoutDeleted(this.logbook, workout);
+    if (left === workout) return;
+    if (left) this.run(left, running);
+    else this.finish();
+  }
+}

@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+import { useServices } from '../services';
+import type { TrainingState } from './training';
+
+export function useTraining<T>(select: (state: TrainingState) => T): T {
+  return useStore(useServices().training.store, select);
+}

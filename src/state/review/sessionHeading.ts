@@ -7,12 +7,12 @@ export interface SessionHeading {
   headline: Exercise['headline'];
 }
 
-/** Who lifted what. A session stays readable when sync has brought it ahead of those records. */
+/** Who lifted what. A row can outlive a deleted athlete by one render, hence the blanks. */
 export function headingOf(logbook: Logbook, session: Session): SessionHeading {
   const exercise = logbook.exercises.get(session.exerciseId);
   return {
-    athleteName: logbook.athletes.get(session.athleteId)?.name ?? 'Unknown athlete',
-    exerciseName: exercise?.name ?? 'Unknown exercise',
+    athleteName: logbook.athletes.get(session.athleteId)?.name ?? '',
+    exerciseName: exercise?.name ?? '',
     headline: exercise?.headline ?? 'propulsive',
   };
 }

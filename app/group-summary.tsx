@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { GroupSummaryScreen } from '@/screens/summary/GroupSummaryScreen';
+
+export default function GroupSummaryRoute(): ReactElement {
+  const { sessionIds, athleteIds } = useLocalSearchParams<{
+    sessionIds?: string;
+    athleteIds?: string;
+  }>();
+  return (
+    <GroupSummaryScreen
+      sessionIds={sessionIds?.split(',') ?? []}
+      athleteIds={athleteIds?.split(',')}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { Line as Rule, Rect } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+import { CartesianChart, Line } from 'victory-native';
+import { CurveCursor } from './CurveCursor';
+import { PHASE_SHADES } from './PhaseLegend';
+import { useChartLook } from './useChartLook';
+import { useCursorGesture } from './useCursorGesture';
+import type { CurvePoint, Phase } from '@/domain/curves';
+import { useColours, type ColourRole } from '@/theme';
+
+interface CurveChartProps {
+  points: CurvePoint[];
+  phases: readonly Phase[];
+  ink: ColourRole;
+  /** The place of the point under the cursor. Charts that share it move together. */
+  cursor: SharedValue<number>;
+}
+
+const Y_KEYS: 'value'[] = ['value'];
+/** Keeps the line's own width inside the plot. */
+const INSET = { top: 4, bottom: 4 };
+
+/** One signal against time, over its shaded phases. */
+export function CurveChart({ points, phases, ink, cursor }: CurveChartProps): ReactElement {
+  const colours = useColours();
+  const look = useChartLook('-0000');
+  const { gesture, setBounds } = useCursorGesture(points, cursor);
+
+  return (
+    <CartesianChart
+      data={points}
+      xKey="timeS"
+      yKeys={Y_KEYS}
+      padding={{ ...look.padding, right: 6 }}
+      domainPadding={INSET}
+      xAxis={look.xAxis}
+      yAxis={[look.yAxis]}
+      customGestures={gesture}
+      gestureHandlerConfig={{ touchAction: 'pan-y' }}
+      onChartBoundsChange={setBounds}
+      renderOutside={({ points: drawn, chartBounds }) => (
+        <CurveCursor
+          points={drawn.value}
+          bounds={chartBounds}
+          cursor={cursor}
+          colours={{ dot: colours[ink], ring: colours.card, rule: colours.fieldEdge }}
+        />
+      )}
+    >
+      {({ points: drawn, xScale, yScale, chartBounds: { left, right, top, bottom } }) => (
+        <>
+          {phases.map(({ name, fromS, toS }) => (
+            <Rect
+              key={name}
+              x={xScale(fromS)}
+              y={top}
+              width={xScale(toS) - xScale(fromS)}
+              height={bottom - top}
+              color={colours[PHASE_SHADES[name].role]}
+              opacity={PHASE_SHADES[name].opacity}
+            />
+          ))}
+          <Rule
+            p1={{ x: left, y: yScale(0) }}
+            p2={{ x: right, y: yScale(0) }}
+            color={colours.fieldEdge}
+            strokeWidth={1}
+          />
+          <Line points={drawn.value} color={colours[ink]} strokeWidth={2.5} strokeJoin="round" />
+        </>
+      )}
+    </CartesianChart>
+  );
+}

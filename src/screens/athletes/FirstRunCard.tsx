@@ -1,0 +1,107 @@
+import { router, type Href } from 'expo-router';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Check from 'lucide-react-native/icons/check';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Gauge from 'lucide-react-native/icons/gauge';
+import User from 'lucide-react-native/icons/user';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardLink } from './CardLink';
+import { AccentFill, Column, Icon, Row, Txt, type Glyph } from '@/components/ui';
+import { useLinkUp } from '@/state/link/useLinkUp';
+import { useLogbook } from '@/state/useLogbook';
+import { CORNER, SPACE, useColours } from '@/theme';
+
+interface Step {
+  name: string;
+  icon: Glyph;
+  title: string;
+  advice?: string;
+  /** Absent where the screen's main button is the way on. */
+  link?: { label: string; to: Href };
+}
+
+const FIRST_SET: Step = {
+  name: 'Lift',
+  icon: Gauge,
+  title: 'Ready for your first set',
+  advice: 'Clip the cord to the bar and start a session. Repetitions count themselves.',
+};
+const STEPS: Step[] = [
+  { name: 'Athlete', icon: User, title: 'See the speed of every lift' },
+  {
+    name: 'Exercise',
+    icon: Dumbbell,
+    title: 'What will you lift?',
+    link: { label: 'Add an exercise', to: '/exercise-form' },
+  },
+  {
+    name: 'Encoder',
+    icon: Bluetooth,
+    title: 'Switch your encoder on',
+    link: { label: 'Find my encoder', to: '/device' },
+  },
+  FIRST_SET,
+];
+
+/** Leads from an empty app to the first set. */
+export function FirstRunCard({ hasAthlete }: { hasAthlete: boolean }): ReactElement {
+  const { fill } = useColours();
+  const hasExercise = useLogbook((logbook) =>
+    logbook.exercises.list().some(({ retired }) => !retired),
+  );
+  const done = [hasAthlete, hasExercise, useLinkUp(), false];
+  const next = done.indexOf(false);
+  const { title, advice, link, icon } = STEPS[next] ?? FIRST_SET;
+
+  return (
+    <Column testID="first run" gap="l" style={[styles.card, { backgroundColor: fill }]}>
+      <AccentFill />
+      <Column gap="xs">
+        <Txt type="capitals" colour="onFillMuted">
+          {`Step ${next + 1} of ${STEPS.length}`}
+        </Txt>
+        <Txt role="heading" aria-level={2} type="heading" colour="onFill">
+          {title}
+        </Txt>
+        {advice ? <Txt colour="onFillMuted">{advice}</Txt> : null}
+      </Column>
+      <Row gap="s">
+        {STEPS.map((step, place) => (
+          <StepMark key={step.name} step={step} done={done[place]} current={place === next} />
+        ))}
+      </Row>
+      {link && <CardLink icon={icon} label={link.label} onPress={() => router.push(link.to)} />}
+    </Column>
+  );
+}
+
+interface StepMarkProps {
+  step: Step;
+  done?: boolean;
+  current: boolean;
+}
+
+function StepMark({ step, done, current }: StepMarkProps): ReactElement {
+  const { onFill, onFillWash } = useColours();
+  return (
+    <Column
+      grow
+      accessible
+      role="img"
+      aria-label={`${step.name}: ${done ? 'done' : 'to do'}`}
+      gap="xs"
+    >
+      <View style={[styles.rule, { backgroundColor: done || current ? onFill : onFillWash }]} />
+      <Icon icon={done ? Check : step.icon} colour="onFill" />
+      <Txt type="caption" colour="onFill" numberOfLines={1} adjustsFontSizeToFit>
+        {step.name}
+      </Txt>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACE.gutter, borderRadius: CORNER.card, overflow: 'hidden' },
+  rule: { height: 6, marginBottom: SPACE.xs, borderRadius: CORNER.round },
+});

@@ -2,7 +2,7 @@ import type { AthleteDraft, ExerciseDraft, Logbook, SessionFacts } from '@/data/
 import type { RepFacts, SetFacts } from '@/domain/deriveSet';
 import type { Athlete, Exercise, Trace } from '@/domain/records';
 import { METHOD_VERSION } from '@/kinematics';
-import { measuredLift, plausibleLift } from './seedLifts';
+import { measuredLift, plausibleLift, type Lift } from './seedLifts';
 
 interface SeedSet {
   loadKg: number;
@@ -10,6 +10,9 @@ interface SeedSet {
   mpvs: readonly number[];
   /** Places in `mpvs`, from 0, of repetitions that the user discarded. */
   discarded?: readonly number[];
+  /** And of those that the app judged too short, or that have missing frames. */
+  strays?: readonly number[];
+  gaps?: readonly number[];
   targetReps?: number;
 }
 
@@ -19,6 +22,7 @@ interface SeedSession extends Partial<
   athlete: string;
   exercise: string;
   notes?: string;
+  unfinished?: boolean;
   sets: readonly SeedSet[];
 }
 
@@ -51,7 +55,12 @@ const idsByName = (named: Map<string, { id: string }>): Record<string, string> =
   Object.fromEntries([...named].map(([name, { id }]) => [name, id]));
 
 /** Stores finished sessions through the logbook's own interface. */
-export function seedLogbook(logbook: Logbook, plan: SeedPlan): Seeded {
+export function seedLogbook(
+  logbook: Logbook,
+  plan: SeedPlan,
+  liftOf: (mpv: number, exercise: string) => Lift = (mpv) =>
+    plan.traces ? measuredLift(mpv, 1) : plausibleLift(mpv),
+): Seeded {
   const { recording } = logbook;
   const athletes = new Map<string, Athlete>(logbook.athletes.list().map((one) => [one.name, one]));
   const exercises = new Map<string, Exercise>(
@@ -72,12 +81,13 @@ export function seedLogbook(logbook: Logbook, plan: SeedPlan): Seeded {
     planned: SeedSet,
     place: number,
   ): Seeded['sessions'][0]['sets'][0] {
+    const exercise = logbook.exercises.get(session.exerciseId)!;
     const set: SetFacts = {
       id: recording.newId(session.startedAt),
       sessionId: session.id,
       loadKg: planned.loadKg,
       bodyMassKg: logbook.athletes.get(session.athleteId)!.bodyMassKg,
-      includeBodyMass: logbook.exercises.get(session.exerciseId)!.includeBodyMass,
+      includeBodyMass: exercise.includeBodyMass,
       targetReps: planned.targetReps ?? null,
       startedAt: after(session.startedAt, place * SET_MS),
       endedAt: null,
@@ -87,15 +97,15 @@ export function seedLogbook(logbook: Logbook, plan: SeedPlan): Seeded {
     const traces = new Map<string, Trace>();
     const reps = planned.mpvs.map((mpv, at): RepFacts => {
       const id = recording.newId(session.startedAt);
-      const { trace, ...figures } = plan.traces ? measuredLift(mpv, at + 1) : plausibleLift(mpv);
+      const { trace, ...figures } = liftOf(mpv, exercise.name);
       if (trace) traces.set(id, trace);
       return {
         ...figures,
         id,
         setId: set.id,
         recordedAt: after(set.startedAt, (at + 1) * REP_MS),
-        hasGap: false,
-        strayReason: null,
+        hasGap: planned.gaps?.includes(at) ?? false,
+        strayReason: planned.strays?.includes(at) ? 'short' : null,
         userChoice: planned.discarded?.includes(at) ? 'discard' : null,
       };
     });
@@ -106,7 +116,15 @@ export function seedLogbook(logbook: Logbook, plan: SeedPlan): Seeded {
 
   const now = Date.now();
   const sessions = (plan.sessions ?? []).map((planned, place, all) => {
-    const { athlete, exercise, notes = '', sets, startedAt: given, ...choices } = planned;
+    const {
+      athlete,
+      exercise,
+      notes = '',
+      sets,
+      unfinished,
+      startedAt: given,
+      ...choices
+    } = planned;
     if (!athletes.has(athlete))
       athletes.set(athlete, logbook.athletes.add({ ...ATHLETE, name: athlete }));
     if (!exercises.has(exercise))
@@ -124,7 +142,7 @@ export function seedLogbook(logbook: Logbook, plan: SeedPlan): Seeded {
       ...choices,
     };
     const seeded = sets.map((set, at) => seedSet(session, set, at));
-    recording.finishSession(session.id, after(startedAt, sets.length * SET_MS));
+    if (!unfinished) recording.finishSession(session.id, after(startedAt, sets.length * SET_MS));
     logbook.sessions.saveNotes(session.id, notes);
     return { id: session.id, sets: seeded };
   });

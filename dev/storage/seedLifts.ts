@@ -1,7 +1,7 @@
 import { MovementTracker, type Measures, type Movement, type Trace } from '@/kinematics';
 import { pause, repetition, sample, sequence, toFrames } from '../lifts';
 
-type Lift = Measures & Pick<Movement, 'startMs' | 'endMs' | 'lowering'> & { trace?: Trace };
+export type Lift = Measures & Pick<Movement, 'startMs' | 'endMs' | 'lowering'> & { trace?: Trace };
 
 const RANGE_M = 0.5;
 const GRAVITY_MS2 = 9.81;
@@ -27,9 +27,13 @@ export function plausibleLift(mpv: number): Lift {
   };
 }
 
-/** A simulated squat with its samples, as the engine measures it. */
-export function measuredLift(mpvMs: number, seed: number): Lift {
-  const lift = repetition({ mpvMs, distanceM: RANGE_M, lowerFirst: true });
+/** A simulated lift, by default a squat, with its samples, as the engine measures it. */
+export function measuredLift(
+  mpvMs: number,
+  seed: number,
+  shape = { distanceM: RANGE_M, lowerFirst: true },
+): Lift {
+  const lift = repetition({ mpvMs, ...shape });
   const frames = toFrames(sample(sequence(pause(0.5), lift, pause(1)), { noiseUm: 20, seed }));
   const found: Movement[] = [];
   new MovementTracker((movement) => found.push(movement)).feed(frames);

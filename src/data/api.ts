@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { Sync } from './sync/api';
 import type { RepFacts, SetFacts } from '@/domain/deriveSet';
 import type {
   Athlete,
@@ -30,6 +31,12 @@ export interface SessionFilter {
 export interface Memo<T> {
   get(): T | null;
   set(value: T | null): void;
+}
+
+/** A value worked out from all of an athlete's sessions that began before an ISO time. */
+export interface Digest<T> {
+  before: string;
+  value: T;
 }
 
 export interface StorageHealth {
@@ -83,6 +90,8 @@ export interface Logbook {
     scan(filter?: SessionFilter): Generator<SessionWithSets, void>;
     /** Sessions that this phone began and has not finished. */
     unfinished(): Session[];
+    /** Null again once a session that it covers changes. Setting it announces no change. */
+    digest<T>(athleteId: string, schema: z.ZodType<T>): Memo<Digest<T>>;
     saveNotes(id: string, notes: string): void;
     remove(id: string): void;
   };
@@ -91,7 +100,7 @@ export interface Logbook {
     correct(id: string, change: Partial<Pick<LiftSet, 'loadKg' | 'bodyMassKg'>>): void;
     /** The given repetition and those after it become a new set. */
     split(id: string, firstRepId: string): void;
-    /** Returns the id of the session that now holds the set. */
+    /** Returns the id of the session that now holds the set, or throws a message fit to show. */
     move(id: string, to: Pick<Session, 'athleteId' | 'exerciseId'>): string;
     /** A session left with no set goes too. */
     remove(id: string): void;
@@ -119,4 +128,5 @@ export interface Logbook {
     endSet(id: string, endedAt: string): void;
     finishSession(id: string, endedAt: string): void;
   };
+  sync: Sync;
 }

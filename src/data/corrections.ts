@@ -1,11 +1,11 @@
 import type { Logbook } from './api';
-import { edit, putLocal, removeOne, removeSet, save } from './edits';
+import { edit, removeSet, save } from './edits';
 import { rederive, renumber, repsOf, setsOf } from './figures';
-import type { Ref } from './store/kinds';
+import { afterSetLeft, movesOf, setMoves, unfinishedIds } from './placing';
 import { datedId, dayOf, monthOf } from './store/layout';
 import type { Store } from './store/store';
 import { decodeTrace } from './store/traceCodec';
-import type { LiftSet, Session } from '@/domain/records';
+import { LIMITS, type LiftSet, type Session } from '@/domain/records';
 
 type Lifter = Pick<Session, 'athleteId' | 'exerciseId'>;
 
@@ -21,34 +21,29 @@ export function createSets(store: Store): Logbook['sets'] {
     if (set) disk.transact(() => work(set));
   }
 
-  function afterSetLeft(sessionId: string): void {
-    if (setsOf(store, sessionId).length === 0) removeOne(store, 'sessions', sessionId);
-    else renumber(store, sessionId);
-  }
-
-  const withReps = (setId: string): Ref[] => [
-    { kind: 'sets', id: setId },
-    ...repsOf(store, setId).map(({ id }): Ref => ({ kind: 'reps', id })),
-  ];
-  const movesOf = (setId: string): number =>
-    Math.max(...withReps(setId).map(({ kind, id }) => records.entry(kind, id)!.moves));
-  const setMoves = ({ kind, id }: Ref, moves: number): void =>
-    putLocal(store, kind, { ...records.entry(kind, id)!, moves });
-
   /** The lifter's session of that day that began nearest to the set, or else a new one. */
   function sessionFor(to: Lifter, set: LiftSet, from: Session): Session {
+    // A session's notes go along with its last set.
+    const notes = setsOf(store, from.id).length === 1 ? from.notes : '';
+    const joined = (session: Session): string =>
+      [session.notes, notes].filter(Boolean).join('\n\n');
     const distance = ({ startedAt }: Session): number =>
       Math.abs(Date.parse(startedAt) - Date.parse(set.startedAt));
-    const [nearest] = (records.childIds('sessions', to.athleteId, monthOf(from.id)) ?? [])
+    const [nearest] = records
+      .childIds('sessions', to.athleteId, monthOf(from.id))
       .filter((id) => dayOf(id) === dayOf(from.id))
       .flatMap((id) => records.live('sessions', id) ?? [])
       .filter(({ exerciseId, mode }) => exerciseId === to.exerciseId && mode === from.mode)
       .filter((session) => distance(session) <= SAME_VISIT_MS)
+      .filter((session) => joined(session).length <= LIMITS.notesLength.max)
       .sort((a, b) => distance(a) - distance(b));
-    if (nearest) return nearest;
+    if (nearest) {
+      edit(store, 'sessions', nearest.id, { notes: joined(nearest) });
+      return nearest;
+    }
     const endedAt = from.endedAt ?? set.endedAt ?? set.startedAt;
     const id = idBeside(from.id);
-    return save(store, 'sessions', { ...from, ...to, id, notes: '', state: 'finished', endedAt });
+    return save(store, 'sessions', { ...from, ...to, id, notes, state: 'finished', endedAt });
   }
 
   return {
@@ -68,10 +63,10 @@ export function createSets(store: Store): Logbook['sets'] {
         const reps = repsOf(store, id);
         const at = reps.findIndex((rep) => rep.id === firstRepId);
         if (at < 1) return;
-        const setId = idBeside(id);
+        const [setId, moves] = [idBeside(id), movesOf(store, id)];
         save(store, 'sets', { ...set, id: setId, startedAt: reps[at]!.recordedAt });
-        setMoves({ kind: 'sets', id: setId }, movesOf(id));
         for (const rep of reps.slice(at)) edit(store, 'reps', rep.id, { setId });
+        setMoves(store, setId, moves);
         rederive(store, id);
         rederive(store, setId);
         renumber(store, set.sessionId);
@@ -87,6 +82,9 @@ export function createSets(store: Store): Logbook['sets'] {
           throw new Error('The set, athlete or exercise has been deleted.');
         }
         if (from.athleteId === athlete.id && from.exerciseId === exercise.id) return from.id;
+        if (!set.endedAt && from.state === 'active' && !unfinishedIds(store).includes(from.id)) {
+          throw new Error('This set is still being recorded on another phone.');
+        }
 
         const sessionId = sessionFor(to, set, from).id;
         edit(store, 'sets', id, {
@@ -94,18 +92,17 @@ export function createSets(store: Store): Logbook['sets'] {
           bodyMassKg: (from.athleteId === athlete.id ? set.bodyMassKg : null) ?? athlete.bodyMassKg,
           includeBodyMass: (from.exerciseId === exercise.id ? set : exercise).includeBodyMass,
         });
-        const moves = movesOf(id) + 1;
-        for (const ref of withReps(id)) setMoves(ref, moves);
+        setMoves(store, id, movesOf(store, id) + 1);
         rederive(store, id);
         renumber(store, sessionId);
-        afterSetLeft(from.id);
+        afterSetLeft(store, from.id);
         return sessionId;
       }),
 
     remove: (id) =>
       change(id, ({ sessionId }) => {
         removeSet(store, id);
-        afterSetLeft(sessionId);
+        afterSetLeft(store, sessionId);
       }),
   };
 }

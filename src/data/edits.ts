@@ -10,8 +10,7 @@ type Unstamped<K extends Kind> = Omit<RecordOf[K], 'updatedAt' | 'deleted'> & { 
 /** The account that the phone's records belong to. With none, there is no cloud to tell. */
 export const ownerOf = ({ disk }: Store): string | null => disk.text(SHELF.sync, OWNER_KEY) ?? null;
 
-export const justAfter = (instant: string): string =>
-  new Date(Date.parse(instant) + 1).toISOString();
+const justAfter = (instant: string): string => new Date(Date.parse(instant) + 1).toISOString();
 
 /** Now, or later if need be: an edit outranks the version that it edits, whatever the clock says. */
 function stampOver(store: Store, before: Entry | null): string {
@@ -78,6 +77,14 @@ export function removeOne(store: Store, kind: Kind, id: string): void {
   if (!ownerOf(store)) return store.purge({ kind, id });
   const record = { ...entry.record, deleted: true, updatedAt: stampOver(store, entry) };
   putLocal(store, kind, { ...entry, record });
+}
+
+/** Only just after the delete, so that it outranks no later edit. An exercise comes back retired. */
+export function bringBack(store: Store, kind: Kind, entry: Entry): void {
+  const { record } = entry;
+  const change = { deleted: false, updatedAt: justAfter(record.updatedAt) };
+  const retired = 'retired' in record && { retired: true };
+  putLocal(store, kind, { ...entry, record: { ...record, ...change, ...retired } });
 }
 
 export function removeSet(store: Store, id: string): void {

@@ -1,13 +1,16 @@
 import type { Logbook } from './api';
 import { createReps, createSets } from './corrections';
+import { finishErasing } from './erase';
 import { createPreferences } from './preferences';
 import { createRecording } from './recording';
 import { createAthletes, createExercises } from './roster';
 import { createSessions } from './sessions';
 import { createStore, type StoreOptions } from './store/store';
+import { createSync } from './sync/engine';
 
 export function createLogbook(options: StoreOptions): Logbook {
   const store = createStore(options);
+  finishErasing(store);
   const { changes, disk, values } = store;
   return {
     subscribe: changes.subscribe,
@@ -22,5 +25,6 @@ export function createLogbook(options: StoreOptions): Logbook {
     sets: createSets(store),
     reps: createReps(store),
     recording: createRecording(store),
+    sync: createSync(store),
   };
 }

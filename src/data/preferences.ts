@@ -4,10 +4,14 @@ import type { Store } from './store/store';
 import { settingsSchema, type Settings } from '@/domain/records';
 
 const SETTINGS = 'settings';
+const DEFAULTS = settingsSchema.parse({});
 
-export function createPreferences({ values }: Store): Pick<Logbook, 'settings' | 'memo'> {
-  const defaults = settingsSchema.parse({});
-  const get = (): Settings => values.read(SHELF.phone, SETTINGS, settingsSchema) ?? defaults;
+export const settingsOf = ({ values }: Store): Settings =>
+  values.read(SHELF.phone, SETTINGS, settingsSchema) ?? DEFAULTS;
+
+export function createPreferences(store: Store): Pick<Logbook, 'settings' | 'memo'> {
+  const { values } = store;
+  const get = (): Settings => settingsOf(store);
   return {
     settings: {
       get,

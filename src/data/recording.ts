@@ -1,15 +1,53 @@
-import type { Logbook } from './api';
-import { alters, amend, removeOne, save } from './edits';
-import { rederive, renumber, repsOf, setsOf } from './figures';
-import { datedId, dayOfTime, SHELF } from './store/layout';
+import type { Logbook, SessionFacts } from './api';
+import { alters, amend, bringBack, save } from './edits';
+import { rederive, renumber, repsOf } from './figures';
+import { afterSetLeft, clearIfEmpty, markUnfinished, movesOf, setMoves } from './placing';
+import { datedId, dayOfTime } from './store/layout';
 import type { Store } from './store/store';
 import { encodeTrace } from './store/traceCodec';
-import { deriveSet } from '@/domain/deriveSet';
+import { deriveSet, type RepFacts, type SetFacts } from '@/domain/deriveSet';
 
-/** Never synced, so that only the phone that began a session can resume it. */
-const UNFINISHED = 'unfinished/';
+/** Sync may delete an athlete or exercise while the recorder is still using it. */
+function keepAlive(store: Store, kind: 'athletes' | 'exercises', id: string): void {
+  if (store.records.live(kind, id)) return;
+  const entry = store.records.entry(kind, id) ?? store.lastSeen.get(id);
+  if (!entry) throw new Error(`The session names none of the ${kind} on this phone.`);
+  bringBack(store, kind, entry);
+}
 
-export const unfinishedIds = ({ disk }: Store): string[] => disk.keys(SHELF.journal, UNFINISHED);
+function saveSession(store: Store, session: SessionFacts): void {
+  keepAlive(store, 'athletes', session.athleteId);
+  keepAlive(store, 'exercises', session.exerciseId);
+  if (store.records.live('sessions', session.id)) return;
+  save(store, 'sessions', { ...session, endedAt: null, notes: '', state: 'active' });
+  markUnfinished(store, session.id, true);
+}
+
+function saveSet(
+  store: Store,
+  set: SetFacts,
+  reps: readonly RepFacts[],
+  lossLimitPct: number,
+): void {
+  const { records } = store;
+  const stored = records.live('sets', set.id);
+  if (!stored && reps.length === 0) throw new Error('A new set needs a repetition.');
+  const derived = deriveSet(set, reps, lossLimitPct);
+
+  if (!stored) save(store, 'sets', { index: 1, ...derived.set });
+  else if (alters(stored, set)) save(store, 'sets', { ...stored, ...set });
+  reps.forEach((facts, place) => {
+    const before = records.entry('reps', facts.id)?.record;
+    if (!before || (!before.deleted && alters(before, facts)))
+      save(store, 'reps', derived.reps[place]!);
+  });
+  if (stored && stored.sessionId !== set.sessionId) {
+    setMoves(store, set.id, movesOf(store, set.id) + 1);
+    afterSetLeft(store, stored.sessionId);
+  }
+  renumber(store, set.sessionId);
+  rederive(store, set.id);
+}
 
 export function createRecording(store: Store): Logbook['recording'] {
   const { records, disk, samples } = store;
@@ -18,29 +56,15 @@ export function createRecording(store: Store): Logbook['recording'] {
 
     saveReps: (session, set, reps, traces) =>
       disk.transact(() => {
-        const stored = records.live('sets', set.id);
-        const derived = deriveSet(set, reps, session.lossLimitPct);
-        if (!stored && reps.length === 0) throw new Error('A new set needs a repetition.');
-        // A set that has been moved meanwhile stays where it was put.
-        const moved = stored !== null && stored.sessionId !== session.id;
-
-        if (!moved && !records.live('sessions', session.id)) {
-          save(store, 'sessions', { ...session, endedAt: null, notes: '', state: 'active' });
-          disk.write(SHELF.journal, UNFINISHED + session.id, '1');
+        const day = dayOfTime(session.startedAt);
+        if ([session, set, ...reps].some(({ id }) => !id.startsWith(`${day}-`))) {
+          throw new Error('Ids must come from newId, with the start of their own session.');
         }
-        if (!stored || (!moved && alters(stored, set))) {
-          save(store, 'sets', { index: stored?.index ?? 1, ...derived.set });
-          renumber(store, session.id);
-        }
-        reps.forEach((facts, place) => {
-          const before = records.entry('reps', facts.id)?.record;
-          if (before?.deleted) return;
-          if (!before || alters(before, facts)) save(store, 'reps', derived.reps[place]!);
-        });
+        saveSession(store, session);
+        saveSet(store, set, reps, session.lossLimitPct);
         traces.forEach((trace, repId) => {
           if (records.live('reps', repId)) samples.set(repId, encodeTrace(trace));
         });
-        rederive(store, set.id);
         return { set: records.live('sets', set.id)!, reps: repsOf(store, set.id) };
       }),
 
@@ -48,10 +72,9 @@ export function createRecording(store: Store): Logbook['recording'] {
 
     finishSession: (id, endedAt) =>
       disk.transact(() => {
-        if (!records.entry('sessions', id)) return;
         amend(store, 'sessions', id, { endedAt, state: 'finished' });
-        if (setsOf(store, id).length === 0) removeOne(store, 'sessions', id);
-        disk.write(SHELF.journal, UNFINISHED + id, null);
+        clearIfEmpty(store, id);
+        markUnfinished(store, id, false);
       }),
   };
 }

@@ -1,7 +1,7 @@
 import type { Logbook } from './api';
 import { edit, removeSession } from './edits';
 import { setsOf } from './figures';
-import { unfinishedIds } from './recording';
+import { unfinishedIds } from './placing';
 import type { Store } from './store/store';
 import type { Session, SessionWithSets } from '@/domain/records';
 
@@ -27,6 +27,7 @@ export function createSessions(store: Store): Logbook['sessions'] {
       }
     },
     unfinished: () => unfinishedIds(store).flatMap((id) => get(id)?.session ?? []),
+    digest: store.digests.of,
     saveNotes: (id, notes) => edit(store, 'sessions', id, { notes }),
     remove(id) {
       if (records.live('sessions', id)) disk.transact(() => removeSession(store, id));

@@ -34,7 +34,7 @@ export function createCalendar(disk: Disk, values: Values, records: Records): Ca
     const { athleteId, exerciseId, from, to } = filter;
     const parentId = athleteId ?? exerciseId;
     const ids = parentId
-      ? (records.childIds('sessions', parentId, month) ?? [])
+      ? records.childIds('sessions', parentId, month)
       : records.ids('sessions', monthShelf(month));
     const matches = (session: Session): boolean =>
       (!exerciseId || session.exerciseId === exerciseId) &&

@@ -1,39 +1,34 @@
+import { createChannel } from '@/ports/channel';
 import type { Unsubscribe } from '@/ports/subscription';
 
 export interface Changes {
   subscribe(listener: () => void): Unsubscribe;
   revision(): number;
   announce(): void;
-  /** Announces what `work` changes a moment later, since a read may be part of a React render. */
-  deferred(work: () => void): void;
+  /** For writes made while reading, which may be part of a React render. */
+  quietly(work: () => void): void;
 }
 
 export function createChanges(): Changes {
-  const listeners = new Set<() => void>();
+  const channel = createChannel<[]>();
   let revision = 0;
-  let deferring = false;
-
-  function announce(): void {
-    if (deferring) return;
-    revision += 1;
-    [...listeners].forEach((listener) => listener());
-  }
+  let quiet = false;
 
   return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: channel.on,
     revision: () => revision,
-    announce,
-    deferred(work) {
-      deferring = true;
+    announce() {
+      if (quiet) return;
+      revision += 1;
+      channel.emit();
+    },
+    quietly(work) {
+      quiet = true;
       try {
         work();
       } finally {
-        deferring = false;
+        quiet = false;
       }
-      void Promise.resolve().then(announce);
     },
   };
 }

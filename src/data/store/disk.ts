@@ -14,6 +14,8 @@ export interface Disk {
   write(shelf: string, key: string, value: Value): void;
   /** All that `work` writes is one change. If it throws, nothing is written. */
   transact<T>(work: () => T): T;
+  /** Empties a shelf at once, outside any change. No write may be waiting. */
+  clear(shelf: string): void;
   unsavedWrites(): number;
   retry(): void;
 }
@@ -111,6 +113,10 @@ export function createDisk(shelves: Shelves, faults: FaultReporter, changed: () 
       transact((layer) => hold(layer, [shelf, key, value]));
     },
     transact,
+    clear(shelf) {
+      shelves(shelf).file.clear();
+      shelves(shelf).parsed.clear();
+    },
     unsavedWrites: () => queue.reduce((count, change) => count + change.length, 0),
     retry() {
       if (!failing) return;

@@ -4,12 +4,16 @@ export const SHELF = {
   phone: 'phone',
   /** Athletes, exercises, and when each was trained. */
   roster: 'roster',
-  /** The change that is being written. */
+  /** What is under way: the change being written, unfinished sessions, an erasure. */
   journal: 'journal',
   /** The name of each month and day shelf. */
   catalogue: 'catalogue',
-  /** The account, the cursors, and the days that have work for sync. */
+  /** The account that the records belong to, and how far they have been pulled. */
   sync: 'sync',
+  /** How much work sync has on each other shelf. */
+  backlog: 'backlog',
+  /** What has been worked out from each athlete's older sessions. */
+  digests: 'digests',
   /** Copies of values that could not be read. */
   damaged: 'damaged',
 } as const;

@@ -20,8 +20,8 @@ export interface Records {
   /** Null for a deleted record too. */
   live<K extends Kind>(kind: K, id: string): RecordOf[K] | null;
   ids(kind: Kind, shelf: string): string[];
-  /** Null when the parent has never had one. An athlete or exercise has a list for each month. */
-  childIds(kind: Kind, parentId: string, month?: string): readonly string[] | null;
+  /** An athlete or exercise has a list for each month. */
+  childIds(kind: Kind, parentId: string, month?: string): readonly string[];
   liveChildren<K extends Kind>(kind: K, parentId: string): RecordOf[K][];
   /** Throws if the record breaks its schema. */
   put<K extends Kind>(kind: K, entry: Entry<K>): void;
@@ -64,7 +64,7 @@ export function createRecords(disk: Disk, values: Values): Records {
   const childIds: Records['childIds'] = (kind, parentId, month = parentId) => {
     const shelf = shelfOf(kind, month);
     const listed = values.read(shelf, listKey(parentId), idsSchema);
-    if (listed || disk.text(shelf, listKey(parentId)) === undefined) return listed;
+    if (listed || disk.text(shelf, listKey(parentId)) === undefined) return listed ?? [];
     // The list is damaged, but each child names its parents.
     return ids(kind, shelf).filter((id) => parentIds(entry(kind, id)).includes(parentId));
   };
@@ -75,11 +75,9 @@ export function createRecords(disk: Disk, values: Values): Records {
     values.write(shelf, `${kind}/${id}`, next);
     for (const parentId of [...before, ...after]) {
       if (before.includes(parentId) && after.includes(parentId)) continue;
-      const list = (childIds(kind, parentId, id) ?? []).filter((other) => other !== id);
+      const list = childIds(kind, parentId, id).filter((other) => other !== id);
       if (after.includes(parentId)) list.push(id);
-      // A set or session keeps its empty list: one that lost its children is not one that awaits them.
-      const kept = list.length > 0 || entry(kind === 'reps' ? 'sets' : 'sessions', parentId);
-      values.write(shelf, listKey(parentId), kept ? list : null);
+      values.write(shelf, listKey(parentId), list.length > 0 ? list : null);
     }
   }
 
@@ -89,17 +87,12 @@ export function createRecords(disk: Disk, values: Values): Records {
     ids,
     childIds,
     liveChildren: (kind, parentId) =>
-      (childIds(kind, parentId) ?? []).flatMap((id) => live(kind, id) ?? []),
+      childIds(kind, parentId).flatMap((id) => live(kind, id) ?? []),
     put(kind, next) {
       const shelf = shelfOf(kind, next.record.id);
       if (!disk.text(SHELF.catalogue, shelf)) disk.write(SHELF.catalogue, shelf, '1');
       replace(kind, next.record.id, ENTRY_SCHEMAS[kind].parse(next));
     },
-    purge(kind, id) {
-      replace(kind, id, null);
-      if (kind !== 'sets' && kind !== 'sessions') return;
-      const childKind = kind === 'sets' ? 'reps' : 'sets';
-      if (!childIds(childKind, id)?.length) values.write(shelfOf(childKind, id), listKey(id), null);
-    },
+    purge: (kind, id) => replace(kind, id, null),
   };
 }

@@ -1,7 +1,8 @@
 import { createCalendar, type Calendar } from './calendar';
 import { createChanges, type Changes } from './changes';
+import { createDigests, type Digests } from './digests';
 import { createDisk, type Disk } from './disk';
-import type { Ref } from './kinds';
+import { isRoster, type Ref } from './kinds';
 import { createRecords, type Entry, type Records } from './records';
 import { createSamples, type Samples } from './samples';
 import { createShelves } from './shelves';
@@ -27,10 +28,15 @@ export interface Store extends Required<Omit<StoreOptions, 'storage'>> {
   records: Omit<Records, 'put' | 'purge'>;
   calendar: Calendar;
   samples: Samples;
+  digests: Digests;
   /** Records with a change that the cloud has not acknowledged. */
   unsent: Worklist;
   /** Records that a merge may have left to be purged, cleared away or brought back. */
   unsettled: Worklist;
+  /** Unsent records that the rules refused. */
+  refused: Worklist;
+  /** Athletes and exercises purged since launch, by id, in case a session still needs one. */
+  lastSeen: ReadonlyMap<string, Entry>;
   /** Stores an entry as it is given, and keeps the indexes in step. */
   put<K extends Kind>(kind: K, entry: Entry<K>): void;
   /** Leaves nothing of one record. */
@@ -41,33 +47,45 @@ export function createStore({ storage, randomId, faults, now = Date.now }: Store
   const changes = createChanges();
   const shelves = createShelves(storage);
   const disk = createDisk(shelves, faults, changes.announce);
-  const values = createValues(shelves, disk, faults, changes.deferred);
+  const values = createValues(shelves, disk, faults, changes);
   const records = createRecords(disk, values);
   const calendar = createCalendar(disk, values, records);
   const samples = createSamples(disk);
+  const digests = createDigests(disk, changes);
   const unsent = createWorklist(disk, 'unsent');
   const unsettled = createWorklist(disk, 'unsettled');
+  const refused = createWorklist(disk, 'refused');
+  const lastSeen = new Map<string, Entry>();
 
-  function withCalendar({ kind, id }: Ref, change: () => void): void {
-    if (kind !== 'sessions') return change();
+  function withIndexes({ kind, id }: Ref, change: () => void): void {
     const before = records.live(kind, id);
     change();
     const after = records.live(kind, id);
-    if (before && !after) calendar.refresh(before);
-    if (after && !before) calendar.refresh(after);
+    for (const record of [before, after]) {
+      const session =
+        record && 'sessionId' in record ? records.live('sessions', record.sessionId) : record;
+      if (session && 'athleteId' in session) digests.touch(session.athleteId, session.startedAt);
+    }
+    const cameOrWent = before && after ? null : (before ?? after);
+    if (!cameOrWent) return;
+    if ('athleteId' in cameOrWent) calendar.refresh(cameOrWent);
+    if (kind === 'athletes') digests.touch(id);
+    // Sessions stay hidden while sync has yet to bring their exercise.
+    if (kind === 'exercises' && !calendar.sessions({ exerciseId: id }).next().done)
+      digests.dropAll();
   }
 
   return {
-    ...{ randomId, faults, now, changes, disk, values, records, calendar, samples },
-    unsent,
-    unsettled,
+    ...{ randomId, faults, now, changes, disk, values, records, calendar, samples, digests },
+    ...{ unsent, unsettled, refused, lastSeen },
     put: (kind, entry) =>
-      withCalendar({ kind, id: entry.record.id }, () => records.put(kind, entry)),
+      withIndexes({ kind, id: entry.record.id }, () => records.put(kind, entry)),
     purge(ref) {
-      withCalendar(ref, () => records.purge(ref.kind, ref.id));
+      const entry = records.entry(ref.kind, ref.id);
+      if (entry && isRoster(ref.kind)) lastSeen.set(ref.id, entry);
+      withIndexes(ref, () => records.purge(ref.kind, ref.id));
       if (ref.kind === 'reps') samples.set(ref.id, null);
-      unsent.mark(ref, false);
-      unsettled.mark(ref, false);
+      for (const list of [unsent, unsettled, refused]) list.mark(ref, false);
     },
   };
 }

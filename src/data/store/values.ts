@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { Changes } from './changes';
 import type { Disk } from './disk';
 import { SHELF } from './layout';
 import type { Shelves } from './shelves';
@@ -25,17 +26,18 @@ export function createValues(
   shelves: Shelves,
   disk: Disk,
   faults: FaultReporter,
-  duringRead: (work: () => void) => void,
+  changes: Changes,
 ): Values {
   function setAside(place: string, text: string, cause: string): void {
     if (disk.text(SHELF.damaged, COPY + place) === text) return;
     faults.report(new Error(`Could not read ${place}: ${cause}.`), 'storage');
-    duringRead(() =>
+    changes.quietly(() =>
       disk.transact(() => {
         disk.write(SHELF.damaged, COPY + place, text);
         disk.write(SHELF.damaged, UNSEEN + place, '1');
       }),
     );
+    void Promise.resolve().then(changes.announce);
   }
 
   function parse<T>(shelf: string, key: string, schema: z.ZodType<T>): T | null {

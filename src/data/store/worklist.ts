@@ -5,14 +5,14 @@ import type { Kind } from '@/domain/records';
 
 /**
  * A stored set of records that sync has work on. A flag lies on its record's day shelf (or the
- * roster), and the sync shelf only counts them, so no shelf grows with a long backlog.
+ * roster), and the backlog shelf only counts them, so no shelf grows with the history.
  */
 export interface Worklist {
   has(ref: Ref): boolean;
   mark(ref: Ref, listed?: boolean): void;
   count(): number;
-  /** The shelves that have flags: days from the oldest, then the roster. */
-  shelves(): string[];
+  /** The day shelves that have flags, newest first. */
+  days(): string[];
   on(shelf: string): Ref[];
 }
 
@@ -21,21 +21,27 @@ export function createWorklist(disk: Disk, name: string): Worklist {
   const homeOf = ({ kind, id }: Ref): string => (isRoster(kind) ? SHELF.roster : dayShelf(id));
   const keyOf = ({ kind, id }: Ref): string => `${prefix}${kind}/${id}`;
   const has = (ref: Ref): boolean => disk.text(homeOf(ref), keyOf(ref)) !== undefined;
-  const countOn = (shelf: string): number => Number(disk.text(SHELF.sync, prefix + shelf)) || 0;
-  const shelves = (): string[] => disk.keys(SHELF.sync, prefix).sort();
+  const countOn = (shelf: string): number => Number(disk.text(SHELF.backlog, prefix + shelf)) || 0;
+  const shelves = (): string[] => disk.keys(SHELF.backlog, prefix);
 
   return {
     has,
-    shelves,
+    days: () =>
+      shelves()
+        .filter((shelf) => shelf !== SHELF.roster)
+        .sort()
+        .reverse(),
     mark(ref, listed = true) {
       if (has(ref) === listed) return;
       const count = countOn(homeOf(ref)) + (listed ? 1 : -1);
-      disk.write(homeOf(ref), keyOf(ref), listed ? '1' : null);
-      disk.write(SHELF.sync, prefix + homeOf(ref), count > 0 ? String(count) : null);
+      disk.transact(() => {
+        disk.write(homeOf(ref), keyOf(ref), listed ? '1' : null);
+        disk.write(SHELF.backlog, prefix + homeOf(ref), count > 0 ? String(count) : null);
+      });
     },
     count: () => shelves().reduce((sum, shelf) => sum + countOn(shelf), 0),
     on: (shelf) =>
-      disk.keys(shelf, prefix).map((key) => {
+      (countOn(shelf) > 0 ? disk.keys(shelf, prefix) : []).map((key) => {
         const [kind, id] = key.split('/') as [Kind, string];
         return { kind, id };
       }),

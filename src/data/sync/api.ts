@@ -19,6 +19,8 @@ export interface Sync {
    * all that it holds. Rejects when the cloud does, or when `heldByAnother`. Runs never overlap.
    */
   run(cloud: Cloud, pace: Pace): Promise<SyncProblems>;
+  /** The first half of a run: brings everything down and sends nothing. */
+  pull(cloud: Cloud, pace: Pace): Promise<void>;
   /** Records with a change that the cloud has not acknowledged. The logbook announces changes. */
   pendingCount(): number;
 

@@ -1,0 +1,46 @@
+import { putLocal, removeOne } from './edits';
+import { renumber, repsOf, setsOf } from './figures';
+import type { Ref } from './store/kinds';
+import { SHELF } from './store/layout';
+import type { Store } from './store/store';
+
+/** Never synced, so that only the phone that began a session can resume it or clear it away. */
+const UNFINISHED = 'unfinished/';
+
+export const unfinishedIds = ({ disk }: Store): string[] => disk.keys(SHELF.journal, UNFINISHED);
+
+export function markUnfinished({ disk }: Store, sessionId: string, unfinished: boolean): void {
+  disk.write(SHELF.journal, UNFINISHED + sessionId, unfinished ? '1' : null);
+}
+
+export function clearIfEmpty(store: Store, sessionId: string): void {
+  const session = store.records.live('sessions', sessionId);
+  if (!session || setsOf(store, sessionId).length > 0) return;
+  if (session.state === 'finished' || unfinishedIds(store).includes(sessionId)) {
+    removeOne(store, 'sessions', sessionId);
+  }
+}
+
+export function afterSetLeft(store: Store, sessionId: string): void {
+  renumber(store, sessionId);
+  clearIfEmpty(store, sessionId);
+}
+
+const withReps = (store: Store, setId: string): Ref[] => [
+  { kind: 'sets', id: setId },
+  ...repsOf(store, setId).map(({ id }): Ref => ({ kind: 'reps', id })),
+];
+
+export function movesOf(store: Store, setId: string): number {
+  return Math.max(
+    ...withReps(store, setId).map(({ kind, id }) => store.records.entry(kind, id)!.moves),
+  );
+}
+
+/** A higher count takes a set and its repetitions out of the reach of a delete at the old place. */
+export function setMoves(store: Store, setId: string, moves: number): void {
+  for (const { kind, id } of withReps(store, setId)) {
+    const entry = store.records.entry(kind, id)!;
+    if (entry.moves !== moves) putLocal(store, kind, { ...entry, moves });
+  }
+}

@@ -1,0 +1,27 @@
+import type { Store } from '../store/store';
+import type { Pace } from './api';
+import type { Cloud } from '@/ports/cloud';
+
+/** How many records are handled between two yields: a few frames' worth on a phone. */
+const SLICE = 25;
+
+export interface Job {
+  store: Store;
+  pace: Pace;
+}
+
+export interface CloudJob extends Job {
+  cloud: Cloud;
+}
+
+/** Works through the items in order. Each slice is one stored change, after one `pace`. */
+export async function inSlices<T>(
+  { store, pace }: Job,
+  items: readonly T[],
+  work: (slice: T[]) => void,
+): Promise<void> {
+  for (let at = 0; at < items.length; at += SLICE) {
+    await pace();
+    store.disk.transact(() => work(items.slice(at, at + SLICE)));
+  }
+}

@@ -1,25 +1,26 @@
 import { router } from 'expo-router';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import type { ReactElement } from 'react';
-import { obstacleOf, PHASE_NAMES } from './linkWords';
+import { LowBatteryNotice } from './LowBatteryNotice';
+import { obstacleOf, PHASES } from './linkWords';
 import { Button, Notice } from '@/components/ui';
-import type { LinkState } from '@/state/link/linkState';
+import { isSeeking, type LinkState } from '@/state/link/linkState';
 import { useLink } from '@/state/link/useLink';
 
 function reasonFor(state: LinkState): string {
   const { phase, device } = state;
   const obstacle = obstacleOf(state);
   if (obstacle) return `${obstacle.title}. ${obstacle.message}`;
-  if (device && (phase === 'connecting' || phase === 'reconnecting')) {
-    return `${PHASE_NAMES[phase]} to ${device.name}…`;
+  if (device && isSeeking(phase)) {
+    return `${PHASES[phase].name} to ${device.name}…`;
   }
   return 'A session can start once an encoder is connected.';
 }
 
-/** Asks to connect an encoder, and says why there is none. Nothing while the link is up. */
+/** Asks to connect an encoder, and says why there is none. Once connected, only a low battery. */
 export function ConnectPrompt(): ReactElement | null {
   const state = useLink();
-  if (state.phase === 'connected') return null;
+  if (state.phase === 'connected') return <LowBatteryNotice />;
   return (
     <Notice
       icon={obstacleOf(state)?.icon ?? Bluetooth}

@@ -14,6 +14,7 @@ export function LinkBanner({ onEndSet }: { onEndSet?: () => void }): ReactElemen
   const obstacle = obstacleOf(state);
   const cause = obstacle ? `${obstacle.title}. ` : '';
 
+  if (state.phase === 'connected') return null;
   if (state.phase === 'reconnecting') {
     return (
       <Notice

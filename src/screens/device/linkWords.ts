@@ -1,17 +1,21 @@
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import BluetoothConnected from 'lucide-react-native/icons/bluetooth-connected';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { Glyph } from '@/components/ui';
-import type { LinkPhase, LinkState } from '@/state/link/linkState';
+import type { LinkPhase, LinkState, SettingsPage } from '@/state/link/linkState';
 
-export const PHASE_NAMES: Record<LinkPhase, string> = {
-  disconnected: 'Not connected',
-  connecting: 'Connecting',
-  failed: 'Not connected',
-  connected: 'Connected',
-  reconnecting: 'Reconnecting',
-  lost: 'Connection lost',
+/** `short` fits the pill. */
+export const PHASES: Record<LinkPhase, { icon: Glyph; name: string; short: string }> = {
+  disconnected: { icon: Bluetooth, name: 'Not connected', short: 'Connect' },
+  connecting: { icon: BluetoothSearching, name: 'Connecting', short: 'Seeking' },
+  failed: { icon: Bluetooth, name: 'Not connected', short: 'Connect' },
+  connected: { icon: BluetoothConnected, name: 'Connected', short: 'Ready' },
+  reconnecting: { icon: BluetoothSearching, name: 'Reconnecting', short: 'Seeking' },
+  lost: { icon: BluetoothOff, name: 'Connection lost', short: 'Lost' },
 };
 
 /** Why there is no link, and what to do about it. */
@@ -19,8 +23,8 @@ export interface Obstacle {
   icon: Glyph;
   title: string;
   message: string;
-  /** The remedy is in the system's settings. */
-  inSettings?: boolean;
+  /** Where in the system's settings the remedy is. */
+  settings?: SettingsPage;
 }
 
 const RADIO_OBSTACLES: Record<NonNullable<LinkState['radio']>, Obstacle | null> = {
@@ -29,14 +33,14 @@ const RADIO_OBSTACLES: Record<NonNullable<LinkState['radio']>, Obstacle | null> 
     icon: BluetoothOff,
     title: 'Bluetooth is off',
     message: 'Turn it on so that Tautline can reach the encoder.',
-    inSettings: true,
+    settings: 'bluetooth',
   },
   refused: {
     icon: ShieldX,
     title: 'Bluetooth permission is needed',
     message:
       'Allow Bluetooth for Tautline. Android calls it Nearby devices, or Location before version 12. It is used only to reach the encoder.',
-    inSettings: true,
+    settings: 'app',
   },
   unsupported: {
     icon: BluetoothOff,
@@ -62,12 +66,13 @@ const TROUBLE_OBSTACLES: Record<NonNullable<LinkState['trouble']>, Obstacle> = {
   incompatible: {
     icon: Unplug,
     title: 'This device sends no positions',
-    message: 'Check the Bluetooth identifiers on the Encoder screen against the maker’s.',
+    message: 'Check the Bluetooth identifiers against those from the encoder’s maker.',
   },
   locationOff: {
     icon: MapPinOff,
     title: 'Location is off',
     message: 'Before version 12, Android finds Bluetooth devices only while Location is on.',
+    settings: 'location',
   },
   failed: {
     icon: BluetoothOff,

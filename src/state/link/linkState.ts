@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { deviceSchema, encoderIdsSchema, type Device } from '@/domain/encoder';
 import type { Radio, Trouble } from '@/ports/encoder';
 
+export type { SettingsPage } from '@/ports/phone';
+
 /**
  * - `disconnected`: no link is wanted. The user ended it, or has not chosen an encoder.
  * - `connecting`, and `failed` if that comes to nothing.
@@ -10,6 +12,10 @@ import type { Radio, Trouble } from '@/ports/encoder';
  */
 export type LinkPhase =
   'disconnected' | 'connecting' | 'failed' | 'connected' | 'reconnecting' | 'lost';
+
+export function isSeeking(phase: LinkPhase): boolean {
+  return phase === 'connecting' || phase === 'reconnecting';
+}
 
 /** What the link keeps between launches. It belongs to this phone, and is never synced. */
 export const linkMemorySchema = z.object({

@@ -5,6 +5,8 @@ import type { FaultReporter } from '@/ports/faults';
 import type { Unsubscribe } from '@/ports/subscription';
 
 const SCAN_FOR_MS = 10_000;
+/** An encoder may advertise fifty times a second. */
+const REFRESH_EVERY_MS = 500;
 
 export type NearbyEncoder = Sighting & { name: string };
 
@@ -62,16 +64,19 @@ export function createScanner({ transport, faults, currentIds, wake }: ScannerPa
     if (mine !== run) return;
     if (radio !== 'on') return end(IDLE);
 
-    const timer = setTimeout(() => end({ phase: 'done' }), SCAN_FOR_MS);
+    let nearby: NearbyEncoder[] = [];
+    const refresh = setInterval(() => store.setState({ nearby }), REFRESH_EVERY_MS);
+    const timer = setTimeout(() => end({ phase: 'done', nearby }), SCAN_FOR_MS);
     const stopScan = transport.scan(
       ids,
-      (sighting) => store.setState(({ nearby }) => ({ nearby: withSighting(nearby, sighting) })),
+      (sighting) => (nearby = withSighting(nearby, sighting)),
       (error) => {
         end({ phase: 'done', trouble: error.trouble });
         if (error.trouble === 'failed') faults.report(error, 'bluetooth');
       },
     );
     mine.halt = () => {
+      clearInterval(refresh);
       clearTimeout(timer);
       stopScan();
     };

@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { startApp } from '@/start';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { mountPanel, showPhoneFrame } from './panel';
+import { loadSampleSquad } from './sample';
 import { buildStandIns } from './standIns';
 import { seedLogbook } from './storage/seed';
 
@@ -11,7 +12,12 @@ async function startInBrowser(): Promise<void> {
     LoadSkiaWeb({ locateFile: (file) => `/${file}` }),
   ]);
   const services = startApp(standIns);
-  window.tautline = { ...standIns, services, seed: (plan) => seedLogbook(services.logbook, plan) };
+  window.tautline = {
+    ...standIns,
+    services,
+    seed: (plan) => seedLogbook(services.logbook, plan),
+    loadSample: () => loadSampleSquad(services.logbook),
+  };
   mountPanel(window.tautline);
 }
 

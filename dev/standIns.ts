@@ -19,6 +19,7 @@ interface StandIns extends BrowserPhone {
 export interface DevHandle extends StandIns {
   services: Services;
   seed(plan: SeedPlan): ReturnType<typeof seedLogbook>;
+  loadSample(): Promise<void>;
 }
 
 declare global {

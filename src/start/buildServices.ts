@@ -12,7 +12,10 @@ export function buildServices(adapters: Adapters): Services {
   const account = createAccount({ backend, logbook, phone, faults });
   const training = new Training({ logbook, link, cues, restAlarm, phone });
   training.store.subscribe((state, before) => {
-    if (isLifting(state) !== isLifting(before)) account.holdSync(isLifting(state));
+    const lifting = isLifting(state);
+    if (lifting === isLifting(before)) return;
+    account.holdSync(lifting);
+    if (lifting) link.resume();
   });
   return { cues, files, phone, faults, logbook, link, account, training };
 }

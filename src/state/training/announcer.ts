@@ -9,9 +9,6 @@ export interface Announcer {
   call(call: Call): void;
 }
 
-/** The target's chime waits for the repetition's own cue to finish. */
-const CHIME_DELAY_MS = { afterLong: 1100, afterOthers: 450 };
-
 /** Plays cues as the user's audio settings ask. */
 export function createAnnouncer(cues: CuePlayer, settings: Logbook['settings']): Announcer {
   const sound = (cue: Cue): void => {
@@ -22,15 +19,10 @@ export function createAnnouncer(cues: CuePlayer, settings: Logbook['settings']):
   const call = ({ cue, reachedTarget, velocityMs }: Call): void => {
     sound(cue);
     cues.tap();
+    if (reachedTarget) sound('target');
     const { audioOn, speakVelocity, volume } = settings.get();
     if (audioOn && speakVelocity && velocityMs !== null)
       cues.speak(formatVelocity(velocityMs), volume);
-    if (reachedTarget) {
-      setTimeout(
-        () => sound('target'),
-        cue === 'long' ? CHIME_DELAY_MS.afterLong : CHIME_DELAY_MS.afterOthers,
-      );
-    }
   };
 
   return { sound, call };

@@ -1,6 +1,12 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import { connectToEmulators } from './clients';
 import type { Backend } from '@/ports/backend';
+import { createServers } from '@/services/firebase/servers';
+import { createNetwork } from '@/services/network';
 
-/** The real Firebase adapters, pointed at the emulators. Null when they were not started. */
+/** The real Firebase adapters, pointed at the emulators. Null when they could not be started. */
 export function createEmulatorBackend(): Backend | null {
-  return null;
+  if (process.env.EXPO_PUBLIC_EMULATORS === 'off') return null;
+  const servers = createServers(connectToEmulators('browser', browserLocalPersistence));
+  return { ...servers, network: createNetwork() };
 }

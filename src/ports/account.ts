@@ -5,26 +5,6 @@ export interface User {
   email: string;
 }
 
-export type AccountProblem =
-  | 'unreachable'
-  | 'wrongPassword'
-  | 'badEmail'
-  | 'emailTaken'
-  | 'weakPassword'
-  | 'tooManyTries'
-  | 'disabled';
-
-/** A failure that the user can understand and often mend. Any other error is a fault. */
-export class AccountError extends Error {
-  readonly problem: AccountProblem;
-
-  constructor(problem: AccountProblem) {
-    super(`The account request failed: ${problem}`);
-    this.problem = problem;
-  }
-}
-
-/** No call waits for long: a slow server counts as unreachable. */
 export interface AccountServer {
   /** Called once the stored sign-in has been read, and after each change. */
   onUser(listener: (user: User | null) => void): Unsubscribe;

@@ -1,0 +1,6 @@
+import 'firebase/auth';
+
+// The package's React Native build has this function, but its types describe the browser build.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+}

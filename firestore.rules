@@ -131,8 +131,9 @@ service cloud.firestore {
     return value.matches('(?s).{1,60}');
   }
 
+  // size() counts an emoji as two characters, where the app counts one.
   function isNotes(value) {
-    return value is string && value.size() <= 4000;
+    return value.replace('.', 'x').size() <= 4000;
   }
 
   // Rules have no loops, so the names are checked as one text. Only texts split back unchanged.

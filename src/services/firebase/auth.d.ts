@@ -1,4 +1,4 @@
-import 'firebase/auth';
+import type { Persistence, ReactNativeAsyncStorage } from 'firebase/auth';
 
 // The package's React Native build has this function, but its types describe the browser build.
 declare module 'firebase/auth' {

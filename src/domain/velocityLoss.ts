@@ -14,6 +14,10 @@ export interface CountedRep<Rep> {
   lossPct: number;
 }
 
+export function lossAgainst(bestMs: number, velocityMs: number): number {
+  return bestMs > 0 ? ((bestMs - velocityMs) / bestMs) * 100 : 0;
+}
+
 /** Numbers the repetitions that are not discarded, and gives each its velocity loss. */
 export function countReps<Rep extends Lifted>(reps: readonly Rep[]): CountedRep<Rep>[] {
   let best = 0;
@@ -21,8 +25,7 @@ export function countReps<Rep extends Lifted>(reps: readonly Rep[]): CountedRep<
     .filter((rep) => !rep.discarded)
     .map((rep, place) => {
       best = Math.max(best, rep.meanPropVelMs);
-      const lossPct = best > 0 ? ((best - rep.meanPropVelMs) / best) * 100 : 0;
-      return { rep, number: place + 1, lossPct };
+      return { rep, number: place + 1, lossPct: lossAgainst(best, rep.meanPropVelMs) };
     });
 }
 

@@ -75,3 +75,24 @@ export function planText(last: SessionWithSets | null, defaultRestSec: number): 
     zoneTo: zone ? formatVelocity(zone.maxMs) : '',
   };
 }
+
+/** Takes a new suggestion for every field but those that the user changed from the earlier one. */
+export function keepTyped(typed: SetupText, earlier: SetupText, suggested: SetupText): SetupText {
+  const pick = <Key extends keyof PlanText>(key: Key): SetupText[Key] =>
+    typed[key] === earlier[key] ? suggested[key] : typed[key];
+  const loadIn = (setup: SetupText, id: string): string | undefined =>
+    setup.lifters.find(({ athleteId }) => athleteId === id)?.load;
+  return {
+    exerciseId: suggested.exerciseId,
+    lifters: suggested.lifters.map(({ athleteId, load }) => {
+      const own = loadIn(typed, athleteId);
+      return { athleteId, load: own && own !== loadIn(earlier, athleteId) ? own : load };
+    }),
+    mode: pick('mode'),
+    lossLimit: pick('lossLimit'),
+    targetReps: pick('targetReps'),
+    rest: pick('rest'),
+    zoneFrom: pick('zoneFrom'),
+    zoneTo: pick('zoneTo'),
+  };
+}

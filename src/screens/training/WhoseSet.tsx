@@ -1,0 +1,59 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Notice, Row, useAsk } from '@/components/ui';
+import { countOf, formatTimeOfDay, formatVelocity } from '@/domain/format';
+import { useServices } from '@/state/services';
+import type { Turn } from '@/state/training/useLineUp';
+import { useLogbook } from '@/state/useLogbook';
+
+/** Asks who lifted a set that nobody was called for. */
+export function WhoseSet({
+  setId,
+  turns,
+}: {
+  setId: string;
+  turns: readonly Turn[];
+}): ReactElement {
+  const { training } = useServices();
+  const ask = useAsk();
+  const set = useLogbook((logbook) => logbook.sets.get(setId)?.set);
+
+  const drop = async (): Promise<void> => {
+    const sure = await ask({
+      title: 'Delete these repetitions?',
+      message: 'They will not be kept for anyone.',
+      yes: 'Delete',
+      danger: true,
+    });
+    if (sure) training.claim(setId, null);
+  };
+
+  return (
+    <Notice
+      icon={CircleQuestionMark}
+      title="Whose repetitions are these?"
+      message={
+        set &&
+        `${countOf(set.repCount, 'rep')} at ${formatTimeOfDay(set.startedAt)}, best ${formatVelocity(set.bestMpvMs)} m/s`
+      }
+    >
+      <Row wrap grow gap="s">
+        {turns.map(({ athleteId, name }) => (
+          <Button
+            key={athleteId}
+            small
+            label={name}
+            style={styles.name}
+            onPress={() => training.claim(setId, athleteId)}
+          />
+        ))}
+        <Button small kind="plain" label="Nobody’s" onPress={drop} />
+      </Row>
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { loadField, loadText } from '@/domain/fields';
+import { useSettings } from '@/state/useSettings';
+
+interface LoadText {
+  /** Null while the text is not a load. */
+  typedKg: number | null;
+  field: { value: string; error: string | undefined; onChangeText: (text: string) => void };
+}
+
+/**
+ * Holds a load as it is typed, and reports each valid one. The text gives way when `owner` changes,
+ * or when the load is changed from elsewhere.
+ */
+export function useLoadText(
+  owner: string,
+  loadKg: number,
+  onLoad?: (loadKg: number) => void,
+): LoadText {
+  const { massUnit } = useSettings();
+  const rule = loadField(massUnit);
+  const [typed, setTyped] = useState<{ text: string; owner: string; loadKg: number } | null>(null);
+  const value =
+    typed?.owner === owner && typed.loadKg === loadKg ? typed.text : loadText(loadKg, massUnit);
+  const { data, error } = rule.safeParse(value);
+
+  const onChangeText = (text: string): void => {
+    const reported = onLoad && rule.safeParse(text).data;
+    setTyped({ text, owner, loadKg: reported ?? loadKg });
+    if (reported !== undefined) onLoad?.(reported);
+  };
+  return {
+    typedKg: data ?? null,
+    field: { value, error: error?.issues[0]?.message, onChangeText },
+  };
+}

@@ -1,6 +1,28 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { ChoiceStrip } from './ChoiceStrip';
+import { ExerciseProgress } from './ExerciseProgress';
+import { Column, Section } from '@/components/ui';
+import { readTrained } from '@/state/strength/subject';
+import { useLogbook } from '@/state/useLogbook';
 
 /** The exercises that an athlete has done, each with its trends and records. */
-export function AthleteProgress(_props: { athleteId: string }): ReactElement | null {
-  return null;
+export function AthleteProgress({ athleteId }: { athleteId: string }): ReactElement | null {
+  const [exerciseId, setExerciseId] = useState<string>();
+  const { exercises, shown } = useLogbook((logbook) =>
+    readTrained(logbook, { athleteId, exerciseId }),
+  );
+  if (!shown) return null;
+  return (
+    <Section label="Progress by exercise">
+      <Column gap="m">
+        <ChoiceStrip
+          label="Exercise"
+          choices={exercises}
+          chosenId={shown.id}
+          onChoose={setExerciseId}
+        />
+        <ExerciseProgress athleteId={athleteId} exercise={shown} />
+      </Column>
+    </Section>
+  );
 }

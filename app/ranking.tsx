@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { RankingScreen } from '@/screens/progress/RankingScreen';
+
+export default function RankingRoute(): ReactElement {
+  const { exerciseId } = useLocalSearchParams<{ exerciseId?: string }>();
+  return <RankingScreen exerciseId={exerciseId} />;
+}

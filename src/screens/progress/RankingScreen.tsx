@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { MissingScreen } from '../shell/MissingScreen';
+import { ChoiceStrip } from './ChoiceStrip';
+import { NobodyToRank, RankingList } from './RankingList';
+import { Page } from '@/components/ui';
+import { readTrained } from '@/state/strength/subject';
+import { useLogbook } from '@/state/useLogbook';
+
+/** Without an exercise it opens on the one that was trained last. */
+export function RankingScreen({ exerciseId: firstId }: { exerciseId?: string }): ReactElement {
+  const [exerciseId, setExerciseId] = useState(firstId);
+  const { exercises, shown } = useLogbook((logbook) => readTrained(logbook, { exerciseId }));
+  if (exerciseId && shown?.id !== exerciseId) return <MissingScreen what="exercise" />;
+  return (
+    <Page title="Squad ranking" list={shown !== undefined}>
+      {shown ? (
+        <RankingList exercise={shown}>
+          <ChoiceStrip
+            label="Exercise"
+            choices={exercises}
+            chosenId={shown.id}
+            onChoose={setExerciseId}
+          />
+        </RankingList>
+      ) : (
+        <NobodyToRank />
+      )}
+    </Page>
+  );
+}

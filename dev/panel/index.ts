@@ -1,8 +1,4 @@
-import type { DevHandle } from '../standIns';
+import './panel.css';
 
-/** In a desktop window, shows the app in a phone-sized frame and returns true. */
-export function showPhoneFrame(): boolean {
-  return false;
-}
-
-export function mountPanel(_handle: DevHandle): void {}
+export { mountPanel } from './mountPanel';
+export { showPhoneFrame } from './phoneFrame';

@@ -12,6 +12,7 @@ const UUID_INPUT = {
   autoCorrect: false,
   multiline: true,
   submitBehavior: 'blurAndSubmit',
+  style: { minHeight: 72 },
 } as const;
 
 export function IdentifiersScreen(): ReactElement {

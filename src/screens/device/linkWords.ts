@@ -11,10 +11,10 @@ import type { LinkPhase, LinkState, SettingsPage } from '@/state/link/linkState'
 /** `short` fits the pill. */
 export const PHASES: Record<LinkPhase, { icon: Glyph; name: string; short: string }> = {
   disconnected: { icon: Bluetooth, name: 'Not connected', short: 'Connect' },
-  connecting: { icon: BluetoothSearching, name: 'Connecting', short: 'Seeking' },
+  connecting: { icon: BluetoothSearching, name: 'Connecting', short: 'Connecting' },
   failed: { icon: Bluetooth, name: 'Not connected', short: 'Connect' },
   connected: { icon: BluetoothConnected, name: 'Connected', short: 'Ready' },
-  reconnecting: { icon: BluetoothSearching, name: 'Reconnecting', short: 'Seeking' },
+  reconnecting: { icon: BluetoothSearching, name: 'Reconnecting', short: 'Connecting' },
   lost: { icon: BluetoothOff, name: 'Connection lost', short: 'Lost' },
 };
 

@@ -1,0 +1,83 @@
+import { format, startOfToday } from 'date-fns';
+import { useState, type ReactElement } from 'react';
+import { Calendar } from './Calendar';
+import { PickerField, Pill, PillStrip, Row, Sheet } from '@/components/ui';
+import { RANGE_PRESETS, sameRange, withEnd, type DayRange } from '@/domain/dayRange';
+import { FilterPill } from '@/screens/history/FilterPill';
+import type { RangeScope } from '@/state/export/survey';
+import { useLogbook } from '@/state/useLogbook';
+
+const ENDS = [
+  { key: 'first', label: 'From', title: 'First day', open: 'The start' },
+  { key: 'last', label: 'To', title: 'Last day', open: 'Today' },
+] as const;
+
+interface RangeChoicesProps {
+  scope: RangeScope;
+  onChange: (scope: RangeScope) => void;
+}
+
+export function RangeChoices({ scope, onChange }: RangeChoicesProps): ReactElement {
+  const { athleteId, exerciseId, days } = scope;
+  const [today] = useState(startOfToday);
+  const [picking, setPicking] = useState<(typeof ENDS)[number] | null>(null);
+  const athlete = useLogbook(({ athletes }) => (athleteId ? athletes.get(athleteId) : null));
+  const exercise = useLogbook(({ exercises }) => (exerciseId ? exercises.get(exerciseId) : null));
+  const chooseDays = (chosen: DayRange): void => {
+    onChange({ ...scope, days: chosen });
+    setPicking(null);
+  };
+
+  return (
+    <>
+      <Row gap="s">
+        <FilterPill
+          of="athletes"
+          chosen={athlete}
+          onChange={(id) => onChange({ ...scope, athleteId: id })}
+        />
+        <FilterPill
+          of="exercises"
+          chosen={exercise}
+          onChange={(id) => onChange({ ...scope, exerciseId: id })}
+        />
+      </Row>
+      <Row gap="s">
+        {ENDS.map((end) => {
+          const day = days[end.key];
+          return (
+            <PickerField
+              key={end.key}
+              grow
+              label={end.label}
+              value={day ? format(day, 'd MMM yy') : end.open}
+              placeholder={end.open}
+              onPress={() => setPicking(end)}
+            />
+          );
+        })}
+      </Row>
+      <PillStrip>
+        {Object.entries(RANGE_PRESETS).map(([label, preset]) => (
+          <Pill
+            key={label}
+            role="radio"
+            label={label}
+            on={sameRange(days, preset(today))}
+            onPress={() => chooseDays(preset(today))}
+          />
+        ))}
+      </PillStrip>
+      {picking && (
+        <Sheet title={picking.title} onClose={() => setPicking(null)}>
+          <Calendar
+            range={days}
+            opensAt={days[picking.key] ?? today}
+            today={today}
+            onPick={(day) => chooseDays(withEnd(days, picking.key, day))}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,7 +1,7 @@
 import type { Logbook } from './api';
 import { edit, removeSet, save } from './edits';
 import { rederive, renumber, repsOf, setsOf } from './figures';
-import { afterSetLeft, movesOf, setMoves, unfinishedIds } from './placing';
+import { afterSetLeft, movesOf, setMoves } from './placing';
 import { datedId, dayOf, monthOf } from './store/layout';
 import type { Store } from './store/store';
 import { decodeTrace } from './store/traceCodec';
@@ -82,7 +82,7 @@ export function createSets(store: Store): Logbook['sets'] {
           throw new Error('The set, athlete or exercise has been deleted.');
         }
         if (from.athleteId === athlete.id && from.exerciseId === exercise.id) return from.id;
-        if (!set.endedAt && from.state === 'active' && !unfinishedIds(store).includes(from.id)) {
+        if (!set.endedAt && from.state === 'active' && !store.unfinished.has(from.id)) {
           throw new Error('This set is still being recorded on another phone.');
         }
 

@@ -1,3 +1,4 @@
+import { isRoster } from './store/kinds';
 import { SHELF } from './store/layout';
 import type { Entry } from './store/records';
 import type { Store } from './store/store';
@@ -75,20 +76,31 @@ export function removeOne(store: Store, kind: Kind, id: string): void {
   const entry = store.records.entry(kind, id);
   if (!entry || entry.record.deleted) return;
   if (!ownerOf(store)) return store.purge({ kind, id });
-  const record = { ...entry.record, deleted: true, updatedAt: stampOver(store, entry) };
-  putLocal(store, kind, { ...entry, record });
+  // Time decides a delete only on the roster. Other records keep the time of their last edit.
+  const updatedAt = isRoster(kind) ? stampOver(store, entry) : entry.record.updatedAt;
+  putLocal(store, kind, { ...entry, record: { ...entry.record, deleted: true, updatedAt } });
 }
 
-/** Only just after the delete, so that it outranks no later edit. An exercise comes back retired. */
+/** Outranks the delete and no later edit. An exercise comes back retired. */
 export function bringBack(store: Store, kind: Kind, entry: Entry): void {
   const { record } = entry;
-  const change = { deleted: false, updatedAt: justAfter(record.updatedAt) };
+  const updatedAt = isRoster(kind) ? justAfter(record.updatedAt) : record.updatedAt;
   const retired = 'retired' in record && { retired: true };
-  putLocal(store, kind, { ...entry, record: { ...record, ...change, ...retired } });
+  putLocal(store, kind, { ...entry, record: { ...record, ...retired, deleted: false, updatedAt } });
+}
+
+/** Repetitions that another phone has moved, while their set's new place has yet to arrive. */
+export function repsMovedOn({ records }: Store, setId: string): string[] {
+  const { moves } = records.entry('sets', setId)!;
+  const ids = records.liveChildren('reps', setId).map(({ id }) => id);
+  return ids.filter((id) => records.entry('reps', id)!.moves > moves);
 }
 
 export function removeSet(store: Store, id: string): void {
-  for (const rep of store.records.liveChildren('reps', id)) removeOne(store, 'reps', rep.id);
+  const movedOn = repsMovedOn(store, id);
+  for (const rep of store.records.liveChildren('reps', id)) {
+    if (!movedOn.includes(rep.id)) removeOne(store, 'reps', rep.id);
+  }
   removeOne(store, 'sets', id);
 }
 

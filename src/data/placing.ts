@@ -1,22 +1,12 @@
 import { putLocal, removeOne } from './edits';
 import { renumber, repsOf, setsOf } from './figures';
 import type { Ref } from './store/kinds';
-import { SHELF } from './store/layout';
 import type { Store } from './store/store';
-
-/** Never synced, so that only the phone that began a session can resume it or clear it away. */
-const UNFINISHED = 'unfinished/';
-
-export const unfinishedIds = ({ disk }: Store): string[] => disk.keys(SHELF.journal, UNFINISHED);
-
-export function markUnfinished({ disk }: Store, sessionId: string, unfinished: boolean): void {
-  disk.write(SHELF.journal, UNFINISHED + sessionId, unfinished ? '1' : null);
-}
 
 export function clearIfEmpty(store: Store, sessionId: string): void {
   const session = store.records.live('sessions', sessionId);
   if (!session || setsOf(store, sessionId).length > 0) return;
-  if (session.state === 'finished' || unfinishedIds(store).includes(sessionId)) {
+  if (session.state === 'finished' || store.unfinished.has(sessionId)) {
     removeOne(store, 'sessions', sessionId);
   }
 }

@@ -1,7 +1,7 @@
 import type { Logbook, SessionFacts } from './api';
 import { alters, amend, bringBack, save } from './edits';
 import { rederive, renumber, repsOf } from './figures';
-import { afterSetLeft, clearIfEmpty, markUnfinished, movesOf, setMoves } from './placing';
+import { afterSetLeft, clearIfEmpty, movesOf, setMoves } from './placing';
 import { datedId, dayOfTime } from './store/layout';
 import type { Store } from './store/store';
 import { encodeTrace } from './store/traceCodec';
@@ -20,7 +20,7 @@ function saveSession(store: Store, session: SessionFacts): void {
   keepAlive(store, 'exercises', session.exerciseId);
   if (store.records.live('sessions', session.id)) return;
   save(store, 'sessions', { ...session, endedAt: null, notes: '', state: 'active' });
-  markUnfinished(store, session.id, true);
+  store.unfinished.mark(session.id, true);
 }
 
 function saveSet(
@@ -74,7 +74,7 @@ export function createRecording(store: Store): Logbook['recording'] {
       disk.transact(() => {
         amend(store, 'sessions', id, { endedAt, state: 'finished' });
         clearIfEmpty(store, id);
-        markUnfinished(store, id, false);
+        store.unfinished.mark(id, false);
       }),
   };
 }

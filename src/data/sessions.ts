@@ -1,7 +1,6 @@
 import type { Logbook } from './api';
 import { edit, removeSession } from './edits';
 import { setsOf } from './figures';
-import { unfinishedIds } from './placing';
 import type { Store } from './store/store';
 import type { Session, SessionWithSets } from '@/domain/records';
 
@@ -26,7 +25,7 @@ export function createSessions(store: Store): Logbook['sessions'] {
         if (found) yield found;
       }
     },
-    unfinished: () => unfinishedIds(store).flatMap((id) => get(id)?.session ?? []),
+    unfinished: () => store.unfinished.ids().flatMap((id) => get(id)?.session ?? []),
     digest: store.digests.of,
     saveNotes: (id, notes) => edit(store, 'sessions', id, { notes }),
     remove(id) {

@@ -6,6 +6,7 @@ import { isRoster, type Ref } from './kinds';
 import { createRecords, type Entry, type Records } from './records';
 import { createSamples, type Samples } from './samples';
 import { createShelves } from './shelves';
+import { createUnfinished, type Unfinished } from './unfinished';
 import { createValues, type Values } from './values';
 import { createWorklist, type Worklist } from './worklist';
 import type { Kind } from '@/domain/records';
@@ -29,6 +30,7 @@ export interface Store extends Required<Omit<StoreOptions, 'storage'>> {
   calendar: Calendar;
   samples: Samples;
   digests: Digests;
+  unfinished: Unfinished;
   /** Records with a change that the cloud has not acknowledged. */
   unsent: Worklist;
   /** Records that a merge may have left to be purged, cleared away or brought back. */
@@ -52,6 +54,7 @@ export function createStore({ storage, randomId, faults, now = Date.now }: Store
   const calendar = createCalendar(disk, values, records);
   const samples = createSamples(disk);
   const digests = createDigests(disk, changes);
+  const unfinished = createUnfinished(disk);
   const unsent = createWorklist(disk, 'unsent');
   const unsettled = createWorklist(disk, 'unsettled');
   const refused = createWorklist(disk, 'refused');
@@ -77,7 +80,7 @@ export function createStore({ storage, randomId, faults, now = Date.now }: Store
 
   return {
     ...{ randomId, faults, now, changes, disk, values, records, calendar, samples, digests },
-    ...{ unsent, unsettled, refused, lastSeen },
+    ...{ unfinished, unsent, unsettled, refused, lastSeen },
     put: (kind, entry) =>
       withIndexes({ kind, id: entry.record.id }, () => records.put(kind, entry)),
     purge(ref) {
@@ -85,6 +88,7 @@ export function createStore({ storage, randomId, faults, now = Date.now }: Store
       if (entry && isRoster(ref.kind)) lastSeen.set(ref.id, entry);
       withIndexes(ref, () => records.purge(ref.kind, ref.id));
       if (ref.kind === 'reps') samples.set(ref.id, null);
+      if (ref.kind === 'sessions') unfinished.mark(ref.id, false);
       for (const list of [unsent, unsettled, refused]) list.mark(ref, false);
     },
   };

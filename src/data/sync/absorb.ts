@@ -29,13 +29,9 @@ const keepToPhone: typeof amend = (store, kind, id, change) => {
 function absorbOne(store: Store, ref: Ref, remote: Remote): RecordOf[Kind][] {
   const local = store.records.entry(ref.kind, ref.id);
   if (local ? local.revision === remote.revision : remote.record.deleted) return [];
-  const { entry, ahead } =
-    local && store.unsent.has(ref)
-      ? merge(ref.kind, local, remote)
-      : {
-          entry: { ...remote, record: { ...local?.record, ...remote.record } } as Entry,
-          ahead: false,
-        };
+  const { entry, ahead } = local
+    ? merge(ref.kind, local, remote, store.unsent.has(ref))
+    : { entry: remote as Entry, ahead: false };
   store.put(ref.kind, entry);
   store.unsent.mark(ref, ahead || samplesToSend(store, ref) !== null);
   store.refused.mark(ref, false);

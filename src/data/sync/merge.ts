@@ -22,11 +22,11 @@ function endingOf(record: AnyRecord, other: AnyRecord): object {
 }
 
 /** The later edit, in the place where it was last moved to. The cloud wins a tie. */
-function contentOf(local: Entry, remote: Remote): AnyRecord {
+function contentOf(kind: Kind, local: Entry, remote: Remote): AnyRecord {
   if (remote.record.deleted) return local.record;
   const [mine, theirs] = [local.record, remote.record];
-  const [later, earlier] =
-    !mine.deleted && mine.updatedAt > theirs.updatedAt ? [mine, theirs] : [theirs, mine];
+  const edited = !(mine.deleted && isRoster(kind)) && mine.updatedAt > theirs.updatedAt;
+  const [later, earlier] = edited ? [mine, theirs] : [theirs, mine];
   const placed = local.moves === remote.moves ? later : local.moves > remote.moves ? mine : theirs;
   return { ...later, ...placeOf(placed), ...endingOf(earlier, later) } as AnyRecord;
 }
@@ -39,14 +39,22 @@ function isDeleted(kind: Kind, local: Entry, remote: Remote): boolean {
   return !isRoster(kind) || gone.record.updatedAt >= live.record.updatedAt;
 }
 
-/** Merges the cloud's version into the phone's. `ahead` means that the cloud may lack some of it. */
-export function merge(kind: Kind, local: Entry, remote: Remote): { entry: Entry; ahead: boolean } {
+/** Merges the cloud's version into the phone's. `ahead` means that there is still something to send. */
+export function merge(
+  kind: Kind,
+  local: Entry,
+  remote: Remote,
+  unsent: boolean,
+): { entry: Entry; ahead: boolean } {
   const moves = Math.max(local.moves, remote.moves);
-  const [mine, theirs] = [local.record.updatedAt, remote.record.updatedAt];
-  const deleted = isDeleted(kind, local, remote);
-  const record = { ...contentOf(local, remote), deleted, updatedAt: mine > theirs ? mine : theirs };
-  const ahead =
-    moves > remote.moves ||
-    (deleted ? !remote.record.deleted : alters<object>(remote.record, local.record));
-  return { entry: { ...remote, record, moves }, ahead };
+  const isLater = local.record.updatedAt > remote.record.updatedAt;
+  const { updatedAt } = (isLater ? local : remote).record;
+  const deleted = unsent ? isDeleted(kind, local, remote) : remote.record.deleted;
+  const differs = deleted
+    ? !remote.record.deleted
+    : isLater || (unsent && alters<object>(remote.record, local.record));
+  return {
+    entry: { ...remote, moves, record: { ...contentOf(kind, local, remote), deleted, updatedAt } },
+    ahead: differs || moves > remote.moves,
+  };
 }

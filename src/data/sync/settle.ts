@@ -1,4 +1,4 @@
-import { bringBack, removeOne } from '../edits';
+import { bringBack, removeOne, repsMovedOn } from '../edits';
 import { rederive, renumber } from '../figures';
 import { clearIfEmpty } from '../placing';
 import { CHILDREN_FIRST, parentsOf, type Ref } from '../store/kinds';
@@ -24,15 +24,6 @@ function isNeeded(store: Store, { kind, id }: Ref): boolean {
   return false;
 }
 
-/** Its repetitions outlived the delete by a move, and the set's new place has yet to arrive. */
-function awaitsMove({ records }: Store, { kind, id }: Ref): boolean {
-  if (kind !== 'sets') return false;
-  const { moves } = records.entry(kind, id)!;
-  return records
-    .liveChildren('reps', id)
-    .some((rep) => records.entry('reps', rep.id)!.moves > moves);
-}
-
 function settleOne(store: Store, ref: Ref): void {
   const { records, unsent, unsettled } = store;
   const { kind, id } = ref;
@@ -45,7 +36,7 @@ function settleOne(store: Store, ref: Ref): void {
     if (kind === 'sets' && !isNeeded(store, ref)) removeOne(store, kind, id);
   } else if (!isNeeded(store, ref)) {
     if (!unsent.has(ref)) store.purge(ref);
-  } else if (!awaitsMove(store, ref)) bringBack(store, kind, entry);
+  } else if (kind !== 'sets' || repsMovedOn(store, id).length === 0) bringBack(store, kind, entry);
 
   if (entry.record.deleted === !records.live(kind, id)) return;
   for (const parent of parentsOf(entry.record)) unsettled.mark(parent);

@@ -1,9 +1,13 @@
-import type { Logbook } from '@/data/api';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { SIGNED_OUT, type AccountNeeds, type AccountState } from './accountState';
+import { createActions, type AccountActions } from './actions';
+import { createSyncing } from './syncing';
 import type { Backend } from '@/ports/backend';
-import type { FaultReporter } from '@/ports/faults';
-import type { Phone } from '@/ports/phone';
 
 export interface Account {
+  store: StoreApi<AccountState>;
+  /** Null in a build with no backend. */
+  actions: AccountActions | null;
   /** While held, as during a set, sync does no work. */
   holdSync(held: boolean): void;
   /**
@@ -13,11 +17,26 @@ export interface Account {
   fetchTraces(repIds: readonly string[]): Promise<'done' | 'unreachable' | 'signedOut'>;
 }
 
-export function createAccount(_needs: {
-  backend: Backend | null;
-  logbook: Logbook;
-  phone: Phone;
-  faults: FaultReporter;
-}): Account {
-  return { holdSync: () => {}, fetchTraces: async () => 'signedOut' };
+type Needs = Omit<AccountNeeds, 'backend' | 'store'> & { backend: Backend | null };
+
+export function createAccount({ backend, ...local }: Needs): Account {
+  const store = createStore(() => SIGNED_OUT);
+  if (!backend) {
+    return { store, actions: null, holdSync: () => {}, fetchTraces: async () => 'done' };
+  }
+
+  const needs = { ...local, backend, store };
+  const syncing = createSyncing(needs);
+  const actions = createActions(needs, syncing);
+  return {
+    store,
+    actions,
+    holdSync: syncing.hold,
+    async fetchTraces(repIds) {
+      const wanted = repIds.filter((id) => local.logbook.sync.samplesPlace(id) === 'cloud');
+      if (wanted.length === 0) return 'done';
+      if (store.getState().stage !== 'signedIn') return 'signedOut';
+      return (await actions.downloadSamples(wanted)) ? 'unreachable' : 'done';
+    },
+  };
 }

@@ -1,6 +1,7 @@
 import type { Logbook } from '@/data/api';
 import type { Cue } from '@/domain/cues';
 import { planWorkout, type Plan } from '@/domain/training/workout';
+import { createChannel } from '@/ports/channel';
 import type { CuePlayer } from '@/ports/cues';
 import type { FrameSource } from '@/state/link/encoderLink';
 import { Training } from '@/state/training/training';
@@ -43,9 +44,9 @@ const DEFAULT_PLAN = {
 
 export function openGym({ logbook = createMemoryLogbook(), link, cues }: GymOptions = {}): Gym {
   const nothing = (): void => {};
-  let onFrame: Parameters<FrameSource['onFrame']>[0] = nothing;
-  let onBreak = nothing;
-  let onForeground: (inFront: boolean) => void = nothing;
+  const frames = createChannel<[Uint8Array, 1 | -1]>();
+  const breaks = createChannel();
+  const foreground = createChannel<[boolean]>();
 
   const newAthlete = (): string =>
     logbook.athletes.add({
@@ -69,11 +70,8 @@ export function openGym({ logbook = createMemoryLogbook(), link, cues }: GymOpti
     alarmAtMs: null,
     training: new Training({
       logbook,
-      link: link ?? {
-        onFrame: (listener) => ((onFrame = listener), nothing),
-        onBreak: (listener) => ((onBreak = listener), nothing),
-      },
-      phone: { onForeground: (listener) => ((onForeground = listener), nothing) },
+      link: link ?? { onFrame: frames.on, onBreak: breaks.on },
+      phone: { onForeground: foreground.on },
       cues: { play: (cue) => gym.played.push(cue), speak: nothing, tap: nothing, ...cues },
       restAlarm: {
         prepare: nothing,
@@ -85,9 +83,9 @@ export function openGym({ logbook = createMemoryLogbook(), link, cues }: GymOpti
       const entrants = athleteIds.map((athleteId) => ({ athleteId, loadKg }));
       gym.training.begin(planWorkout({ ...DEFAULT_PLAN, ...plan, exerciseId }, entrants));
     },
-    feed: (bytes) => onFrame(bytes, 1),
-    breakLink: () => onBreak(),
-    setInFront: (inFront) => onForeground(inFront),
+    feed: (bytes) => frames.emit(bytes, 1),
+    breakLink: breaks.emit,
+    setInFront: foreground.emit,
   };
   return gym;
 }

@@ -1,9 +1,9 @@
 import { DashPathEffect, Group, Line, Rect, Text, useFont } from '@shopify/react-native-skia';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Bar, CartesianChart } from 'victory-native';
 import { ChartFrame } from './ChartFrame';
 import { textWidth } from './useChartLook';
-import { Column } from '@/components/ui';
 import { formatVelocity } from '@/domain/format';
 import type { Zone } from '@/domain/records';
 import type { RepBar } from '@/domain/training/liveView';
@@ -19,6 +19,7 @@ interface RepBarsProps {
 /** A narrower slot could not hold a bar's value. Older bars then leave at the left. */
 const NARROWEST_SLOT = 29;
 const FEWEST_SLOTS = 6;
+const LABEL_GAP = 6;
 const LABEL_SIZES = { min: 12, max: 24, perSlot: 0.32 };
 
 function summaryOf({ bars, limitMs, zone }: RepBarsProps): string {
@@ -34,11 +35,11 @@ function summaryOf({ bars, limitMs, zone }: RepBarsProps): string {
     .join(' ');
 }
 
-/** A bar for each repetition of the set in progress, over the target zone and the limit line. */
+/** A bar for each repetition of a set, over the zone and the limit line. Fills its parent. */
 export function RepBars(props: RepBarsProps): ReactElement {
   const { limitMs, zone } = props;
   const colours = useColours();
-  const [width, setWidth] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const bars = props.bars.slice(-Math.max(FEWEST_SLOTS, Math.floor(width / NARROWEST_SLOT)));
   const slots = Math.max(FEWEST_SLOTS, bars.length);
   const slotWidth = width / slots;
@@ -47,20 +48,25 @@ export function RepBars(props: RepBarsProps): ReactElement {
     Math.max(LABEL_SIZES.min, Math.round(slotWidth * LABEL_SIZES.perSlot)),
   );
   const font = useFont(FONTS.JakartaExtraBold, labelSize);
-  const topMs = Math.max(0.1, zone?.maxMs ?? 0, ...bars.map(({ velocityMs }) => velocityMs));
+  const highestMs = Math.max(0.1, zone?.maxMs ?? 0, ...bars.map(({ velocityMs }) => velocityMs));
+  const labelRoom = labelSize + 2 * LABEL_GAP;
+  const topMs = highestMs * (1 + labelRoom / Math.max(labelRoom, height - labelRoom));
 
   return (
-    <Column grow onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
       <ChartFrame height="fill" summary={summaryOf(props)}>
         <CartesianChart
           data={Array.from({ length: slots }, (_, slot) => ({
             slot,
-            velocityMs: bars[slot]?.velocityMs ?? 0,
+            share: (bars[slot]?.velocityMs ?? 0) / topMs,
           }))}
           xKey="slot"
-          yKeys={['velocityMs']}
-          domain={{ x: [-0.5, slots - 0.5], y: [0, topMs] }}
-          domainPadding={{ top: labelSize + 12 }}
+          yKeys={['share']}
+          // Shares of the top, since the chart would round a top in m/s up and waste height.
+          domain={{ x: [-0.5, slots - 0.5], y: [0, 1] }}
           yAxis={[{ lineWidth: 0 }]}
           frame={{ lineColor: colours.border, lineWidth: { top: 0, left: 0, right: 0, bottom: 2 } }}
         >
@@ -69,24 +75,24 @@ export function RepBars(props: RepBarsProps): ReactElement {
               {zone && (
                 <Rect
                   x={chartBounds.left}
-                  y={yScale(zone.maxMs)}
+                  y={yScale(zone.maxMs / topMs)}
                   width={chartBounds.right - chartBounds.left}
-                  height={yScale(zone.minMs) - yScale(zone.maxMs)}
+                  height={yScale(zone.minMs / topMs) - yScale(zone.maxMs / topMs)}
                   color={colours.accent}
                   opacity={0.2}
                 />
               )}
               {limitMs !== null && (
                 <Line
-                  p1={{ x: chartBounds.left, y: yScale(limitMs) }}
-                  p2={{ x: chartBounds.right, y: yScale(limitMs) }}
+                  p1={{ x: chartBounds.left, y: yScale(limitMs / topMs) }}
+                  p2={{ x: chartBounds.right, y: yScale(limitMs / topMs) }}
                   color={colours.limit}
                   strokeWidth={2}
                 >
                   <DashPathEffect intervals={[5, 4]} />
                 </Line>
               )}
-              {points.velocityMs.map((point, slot) => {
+              {points.share.map((point, slot) => {
                 const bar = bars[slot];
                 if (!bar) return null;
                 const label = formatVelocity(bar.velocityMs);
@@ -94,7 +100,7 @@ export function RepBars(props: RepBarsProps): ReactElement {
                   font,
                   text: label,
                   x: point.x - textWidth(label, font) / 2,
-                  y: yScale(bar.velocityMs) - 7,
+                  y: yScale(bar.velocityMs / topMs) - LABEL_GAP,
                 };
                 return (
                   <Group key={bar.id}>
@@ -114,6 +120,6 @@ export function RepBars(props: RepBarsProps): ReactElement {
           )}
         </CartesianChart>
       </ChartFrame>
-    </Column>
+    </View>
   );
 }

@@ -3,6 +3,7 @@ export { Blank } from './Blank';
 export { Button } from './Button';
 export { ChoiceList } from './ChoiceList';
 export { Field, Labelled, SearchField } from './Field';
+export { FigureGrid } from './FigureGrid';
 export { FigureTiles, type Figure } from './FigureTiles';
 export { Column, Row } from './Flex';
 export { FormField } from './FormField';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactElement } from 'react';
-import { summaryRoute } from './summaryRoute';
+import { finishWorkout } from './finishWorkout';
 import { Button, Notice } from '@/components/ui';
 import { countOf } from '@/domain/format';
 import type { Workout } from '@/domain/training/workout';
@@ -46,7 +46,7 @@ function OpenWorkout({ workout }: { workout: Workout }): ReactElement {
 function FinishButton(): ReactElement {
   const { training } = useServices();
   const finish = (): void => {
-    const summary = summaryRoute(training.finish());
+    const summary = finishWorkout(training);
     if (summary) router.navigate(summary);
   };
   return <Button small grow kind="plain" label="Finish" onPress={finish} />;

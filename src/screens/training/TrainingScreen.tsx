@@ -4,9 +4,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { finishWorkout } from './finishWorkout';
 import { LiveSet } from './live/LiveSet';
 import { Rest } from './rest/Rest';
-import { summaryRoute } from './summaryRoute';
 import { goBack, showToast } from '@/components/ui';
 import { useServices } from '@/state/services';
 import { useTraining } from '@/state/training/useTraining';
@@ -22,7 +22,7 @@ export function TrainingScreen(): ReactElement {
 
   const finish = (): void => {
     setLeaving(true);
-    const summary = summaryRoute(training.finish());
+    const summary = finishWorkout(training);
     if (summary) {
       router.dismissAll();
       router.push(summary);

@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.gutter,
   },
   edge: { paddingVertical: SPACE.m },
-  content: { gap: SPACE.l, paddingBottom: SPACE.l },
+  content: { gap: SPACE.l, paddingTop: SPACE.s, paddingBottom: SPACE.l },
   skip: { alignSelf: 'flex-start', paddingHorizontal: SPACE.gutter },
   button: { minHeight: 64, paddingHorizontal: SPACE.s },
 });

@@ -1,13 +1,13 @@
 import { router, type Href } from 'expo-router';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Gauge from 'lucide-react-native/icons/gauge';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardLink } from './CardLink';
-import { AccentFill, Column, Icon, Row, Txt, type Glyph } from '@/components/ui';
+import { AccentFill, Column, Icon, Row, Tappable, Txt, type Glyph } from '@/components/ui';
 import { useLinkUp } from '@/state/link/useLinkUp';
 import { useLogbook } from '@/state/useLogbook';
 import { CORNER, SPACE, useColours } from '@/theme';
@@ -25,7 +25,7 @@ const FIRST_SET: Step = {
   name: 'Lift',
   icon: Gauge,
   title: 'Ready for your first set',
-  advice: 'Clip the cord to the bar and start a session. Repetitions count themselves.',
+  advice: 'Clip the cord to the bar, start a session and lift.',
 };
 const STEPS: Step[] = [
   { name: 'Athlete', icon: User, title: 'See the speed of every lift' },
@@ -46,13 +46,13 @@ const STEPS: Step[] = [
 
 /** Leads from an empty app to the first set. */
 export function FirstRunCard({ hasAthlete }: { hasAthlete: boolean }): ReactElement {
-  const { fill } = useColours();
+  const { fill, onFill } = useColours();
   const hasExercise = useLogbook((logbook) =>
     logbook.exercises.list().some(({ retired }) => !retired),
   );
   const done = [hasAthlete, hasExercise, useLinkUp(), false];
   const next = done.indexOf(false);
-  const { title, advice, link, icon } = STEPS[next] ?? FIRST_SET;
+  const { title, advice, link } = STEPS[next] ?? FIRST_SET;
 
   return (
     <Column testID="first run" gap="l" style={[styles.card, { backgroundColor: fill }]}>
@@ -71,7 +71,19 @@ export function FirstRunCard({ hasAthlete }: { hasAthlete: boolean }): ReactElem
           <StepMark key={step.name} step={step} done={done[place]} current={place === next} />
         ))}
       </Row>
-      {link && <CardLink icon={icon} label={link.label} onPress={() => router.push(link.to)} />}
+      {link && (
+        <Tappable
+          onPress={() => router.push(link.to)}
+          style={[styles.link, { backgroundColor: onFill }]}
+        >
+          <Column grow>
+            <Txt type="strong" colour="fillEnd">
+              {link.label}
+            </Txt>
+          </Column>
+          <Icon icon={ChevronRight} colour="fillEnd" size={18} />
+        </Tappable>
+      )}
     </Column>
   );
 }
@@ -103,5 +115,12 @@ function StepMark({ step, done, current }: StepMarkProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.gutter, borderRadius: CORNER.card, overflow: 'hidden' },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    borderRadius: CORNER.control,
+  },
   rule: { height: 6, marginBottom: SPACE.xs, borderRadius: CORNER.round },
 });

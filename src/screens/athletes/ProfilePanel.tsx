@@ -7,11 +7,15 @@ import type { Athlete } from '@/domain/records';
 import { formatMass } from '@/domain/units';
 import { useSettings } from '@/state/useSettings';
 
+/** A longer name may be cut short in the page's title, so it is given here whole. */
+const TITLE_LENGTH = 24;
+
 export function ProfilePanel({ athlete }: { athlete: Athlete }): ReactElement {
   const { massUnit } = useSettings();
-  const { bodyMassKg, birthYear, groups, notes } = athlete;
+  const { name, bodyMassKg, birthYear, groups, notes } = athlete;
   return (
     <Panel testID="profile">
+      {name.length > TITLE_LENGTH && <Txt type="cardTitle">{name}</Txt>}
       <Row wrap>
         <Fact
           icon={Weight}

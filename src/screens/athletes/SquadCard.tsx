@@ -1,27 +1,56 @@
 import { router } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { BlockCard } from './BlockCard';
-import { CardLink } from './CardLink';
-import { Spotlight } from '@/components/ui';
+import { AccentFill, Column, Icon, Row, Tappable, Txt } from '@/components/ui';
 import { countRecentlyActive, RECENT_DAYS } from '@/domain/roster/activity';
 import type { ListedAthlete } from '@/state/useLogbook';
 import { useNow } from '@/state/useNow';
+import { CORNER, SPACE, useColours } from '@/theme';
 
 /** How many of a squad are training. Someone who trains alone sees their own weeks instead. */
 export function SquadCard({ members }: { members: ListedAthlete[] }): ReactElement | null {
+  const { fill, onFillWash } = useColours();
   const now = useNow(60_000);
   const [first, second] = members;
   if (!first) return null;
   if (!second) return <BlockCard athleteId={first.id} />;
   return (
-    <Spotlight
-      testID="squad card"
-      label={`Last ${RECENT_DAYS} days`}
-      value={String(countRecentlyActive(members, now))}
-      unit={`of ${members.length} trained`}
-    >
-      <CardLink icon={Trophy} label="Squad ranking" onPress={() => router.push('/ranking')} />
-    </Spotlight>
+    <Row testID="squad card" style={[styles.card, { backgroundColor: fill }]}>
+      <AccentFill />
+      <Column grow accessible>
+        <Txt type="capitals" colour="onFillMuted">{`Last ${RECENT_DAYS} days`}</Txt>
+        <Txt type="title" colour="onFill" digits>
+          {`${countRecentlyActive(members, now)} `}
+          <Txt
+            type="cardTitle"
+            colour="onFillMuted"
+            style={styles.words}
+          >{`of ${members.length} trained`}</Txt>
+        </Txt>
+      </Column>
+      <Tappable
+        aria-label="Squad ranking"
+        onPress={() => router.push('/ranking')}
+        style={[styles.ranking, { backgroundColor: onFillWash }]}
+      >
+        <Icon icon={Trophy} colour="onFill" />
+        <Txt type="caption" colour="onFill" maxFontSizeMultiplier={1.3}>
+          Ranking
+        </Txt>
+      </Tappable>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    padding: SPACE.l,
+    paddingLeft: SPACE.gutter,
+    borderRadius: CORNER.card,
+    overflow: 'hidden',
+  },
+  words: { letterSpacing: 0 },
+  ranking: { alignItems: 'center', gap: 2, padding: SPACE.m, borderRadius: CORNER.control },
+});

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { ChoiceList, Pill, Sheet } from '@/components/ui';
+import { Pill } from '@/components/ui';
+import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { useLogbook } from '@/state/useLogbook';
 
 const WORDS = {
@@ -33,24 +33,16 @@ export function FilterPill({ of, chosen, onChange }: FilterPillProps): ReactElem
         label={label}
         on={chosen !== null}
         onPress={() => setOpen(true)}
-        style={styles.pill}
       />
       {open && (
-        <Sheet list title={title} onClose={() => setOpen(false)}>
-          <ChoiceList
-            choices={[{ id: ALL, name: all }, ...records]}
-            chosen={[chosen?.id ?? ALL]}
-            onPress={(id) => {
-              setOpen(false);
-              onChange(id === ALL ? undefined : id);
-            }}
-          />
-        </Sheet>
+        <ChoiceSheet
+          title={title}
+          choices={[{ id: ALL, name: all }, ...records]}
+          chosenId={chosen?.id ?? ALL}
+          onChoose={(id) => onChange(id === ALL ? undefined : id)}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pill: { flexShrink: 1 },
-});

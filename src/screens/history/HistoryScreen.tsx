@@ -23,6 +23,8 @@ export function HistoryScreen({ athleteId, exerciseId }: HistoryFilter): ReactEl
     anySession: !logbook.sessions.scan().next().done,
   }));
 
+  const filter = { athleteId: athlete?.id, exerciseId: exercise?.id };
+
   if (!anySession) {
     return (
       <Page tab title="History" actions={<EncoderPill />}>
@@ -38,30 +40,36 @@ export function HistoryScreen({ athleteId, exerciseId }: HistoryFilter): ReactEl
   }
 
   return (
-    <Page tab list title="History" actions={<EncoderPill />}>
-      <Row gap="s" style={styles.filters}>
-        <Row grow gap="s">
-          <FilterPill
-            of="athletes"
-            chosen={athlete}
-            onChange={(id) => setFilter({ athleteId: id })}
+    <Page
+      tab
+      list
+      title="History"
+      actions={
+        <>
+          <SquareButton
+            icon={Share}
+            label="Export"
+            onPress={() => router.push({ pathname: '/export', params: filter })}
           />
-          <FilterPill
-            of="exercises"
-            chosen={exercise}
-            onChange={(id) => setFilter({ exerciseId: id })}
-          />
-        </Row>
-        <SquareButton
-          icon={Share}
-          label="Export"
-          onPress={() => router.push(athlete ? `/export?athleteId=${athlete.id}` : '/export')}
+          <EncoderPill />
+        </>
+      }
+    >
+      <Row wrap gap="s" style={styles.filters}>
+        <FilterPill
+          of="athletes"
+          chosen={athlete}
+          onChange={(id) => setFilter({ athleteId: id })}
+        />
+        <FilterPill
+          of="exercises"
+          chosen={exercise}
+          onChange={(id) => setFilter({ exerciseId: id })}
         />
       </Row>
       <SessionList
         key={`${athlete?.id} ${exercise?.id}`}
-        athleteId={athlete?.id}
-        exerciseId={exercise?.id}
+        {...filter}
         empty={
           <Blank
             icon={SearchX}

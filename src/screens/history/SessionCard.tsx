@@ -46,10 +46,10 @@ export function SessionCard({ entry: { session, sets }, lead }: SessionCardProps
           <IconChip icon={Dumbbell} size={TAP_TARGET} />
         )}
         <Column grow>
-          <Txt type="cardTitle" numberOfLines={1}>
+          <Txt type="cardTitle" numberOfLines={2}>
             {lead === 'athlete' ? athleteName : formatDay(session.startedAt)}
           </Txt>
-          <Txt type="caption" colour="muted" numberOfLines={1}>
+          <Txt type="caption" colour="muted" numberOfLines={2}>
             {formatTimeOfDay(session.startedAt)} · {exerciseName}
           </Txt>
         </Column>

@@ -3,14 +3,18 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { Button, Notice } from '@/components/ui';
-import type { TraceSearch } from '@/state/review/useTrace';
+import type { TraceAbsence } from '@/state/review/useTrace';
 
-const WORDS: Record<TraceSearch, { title: string; message: string }> = {
-  searching: {
+const WORDS: Record<TraceAbsence, { title: string; message: string }> = {
+  fetching: {
     title: 'Fetching the curves',
     message: 'This repetition’s samples are not on this phone yet.',
   },
-  done: {
+  damaged: {
+    title: 'The samples are damaged',
+    message: 'The curves cannot be drawn. The figures are stored apart from them, and are intact.',
+  },
+  neverSynced: {
     title: 'The samples were never synced',
     message:
       'To see the curves here, turn on syncing of raw samples on the phone that recorded them.',
@@ -26,18 +30,17 @@ const WORDS: Record<TraceSearch, { title: string; message: string }> = {
 };
 
 interface NoSamplesNoticeProps {
-  search: TraceSearch;
+  absence: TraceAbsence;
   onRetry: () => void;
 }
 
-export function NoSamplesNotice({ search, onRetry }: NoSamplesNoticeProps): ReactElement {
+export function NoSamplesNotice({ absence, onRetry }: NoSamplesNoticeProps): ReactElement {
   return (
-    <Notice icon={search === 'searching' ? CloudDownload : CloudOff} {...WORDS[search]}>
-      {search === 'signedOut' ? (
+    <Notice icon={absence === 'fetching' ? CloudDownload : CloudOff} {...WORDS[absence]}>
+      {absence === 'signedOut' && (
         <Button small grow label="Sign in" onPress={() => router.push('/account')} />
-      ) : (
-        search !== 'searching' && <Button small grow label="Try again" onPress={onRetry} />
       )}
+      {absence === 'unreachable' && <Button small grow label="Try again" onPress={onRetry} />}
     </Notice>
   );
 }

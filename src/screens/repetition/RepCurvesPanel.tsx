@@ -14,8 +14,8 @@ interface RepCurvesPanelProps {
 export function RepCurvesPanel({ rep, movingMassKg }: RepCurvesPanelProps): ReactElement {
   const [signal, setSignal] = useState(VELOCITY);
   const [whole, setWhole] = useState(false);
-  const { trace, search, searchAgain } = useTrace(rep.id);
-  if (!trace) return <NoSamplesNotice search={search} onRetry={searchAgain} />;
+  const { trace, absence, fetchAgain } = useTrace(rep.id);
+  if (!trace) return <NoSamplesNotice absence={absence} onRetry={fetchAgain} />;
 
   const curves = repCurves(rep, trace);
   if (!curves) return <Notice title="No curves" message="Too few samples were recorded." />;

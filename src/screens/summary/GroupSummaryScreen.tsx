@@ -42,7 +42,7 @@ export function GroupSummaryScreen({
       footer={
         <Button
           label="Next exercise"
-          onPress={() => router.replace(`/session-setup?athleteIds=${group.join()}`)}
+          onPress={() => router.replace(`/session-setup?athleteIds=${group.join()}&next=exercise`)}
         />
       }
     >

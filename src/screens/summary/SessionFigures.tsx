@@ -12,10 +12,16 @@ import { useSettings } from '@/state/useSettings';
 interface SessionFiguresProps {
   entry: SessionWithSets;
   totals: SessionTotals | null;
+  exerciseName: string;
   headline: Exercise['headline'];
 }
 
-export function SessionFigures({ entry, totals, headline }: SessionFiguresProps): ReactElement {
+export function SessionFigures({
+  entry,
+  totals,
+  exerciseName,
+  headline,
+}: SessionFiguresProps): ReactElement {
   const { massUnit } = useSettings();
   if (!totals) {
     return (
@@ -41,7 +47,7 @@ export function SessionFigures({ entry, totals, headline }: SessionFiguresProps)
         label={`Best ${HEADLINES[headline].label.toLowerCase()}`}
         value={formatVelocity(totals.bestVelocityMs)}
         unit="m/s"
-        detail={`At ${formatMass(totals.fastestSet.loadKg, massUnit)}, in set ${totals.fastestSet.index}`}
+        detail={`${exerciseName} at ${formatMass(totals.fastestSet.loadKg, massUnit)}, in set ${totals.fastestSet.index}`}
       >
         <Row wrap gap="xs">
           {facts.map((fact) => (

@@ -60,7 +60,12 @@ export function SessionSummary({ entry, onGone }: SessionSummaryProps): ReactEle
           <Column gap="m" style={styles.header}>
             <StorageNotice />
             {recording && <ResumeNotice />}
-            <SessionFigures entry={entry} totals={totals} headline={headline} />
+            <SessionFigures
+              entry={entry}
+              totals={totals}
+              exerciseName={exerciseName}
+              headline={headline}
+            />
             <Section label="Sets" />
           </Column>
         }

@@ -17,8 +17,8 @@ export function SetFigures({ set, headline, meanVelocityMs }: SetFiguresProps): 
       figures={[
         { label: 'Best', value: formatVelocity(set[HEADLINES[headline].ofSet]), unit: 'm/s' },
         { label: 'Mean', value: formatVelocity(meanVelocityMs), unit: 'm/s' },
-        { label: 'Peak power', value: set.peakPowerW.toFixed(0), unit: 'W' },
         { label: 'Loss', value: formatLoss(set.lossPct) },
+        { label: 'Peak power', value: set.peakPowerW.toFixed(0), unit: 'W' },
       ]}
     />
   );

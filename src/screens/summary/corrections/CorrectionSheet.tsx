@@ -36,16 +36,22 @@ export function CorrectionSheet({
   const [step, setStep] = useState<keyof typeof VERBS>('menu');
   const onlySet = entry.sets.length === 1;
 
-  function move({ athlete, exercise }: Lifter): void {
-    onClose();
-    saveNotes(() => {
+  function moveNow({ athlete, exercise }: Lifter): void {
+    try {
       const sessionId = logbook.sets.move(set.id, {
         athleteId: athlete.id,
         exerciseId: exercise.id,
       });
       if (onlySet) onSessionGone(sessionId);
       showToast(`Moved to ${athlete.name}, ${exercise.name}`);
-    });
+    } catch (refusal) {
+      showToast(`Not moved. ${(refusal as Error).message}`);
+    }
+  }
+
+  function move(to: Lifter): void {
+    onClose();
+    saveNotes(() => moveNow(to));
   }
 
   async function remove(): Promise<void> {

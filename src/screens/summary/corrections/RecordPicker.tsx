@@ -1,15 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { ChoiceList, PickerField, Sheet } from '@/components/ui';
-
-interface Named {
-  id: string;
-  name: string;
-}
+import { PickerField } from '@/components/ui';
+import { ChoiceSheet, type Choice } from '@/components/ui/ChoiceSheet';
 
 interface RecordPickerProps {
   label: string;
-  choices: readonly Named[];
-  chosen: Named | undefined;
+  choices: readonly Choice[];
+  chosen: Choice | undefined;
   onChange: (id: string) => void;
 }
 
@@ -30,16 +26,13 @@ export function RecordPicker({
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet list title={label} onClose={() => setOpen(false)}>
-          <ChoiceList
-            choices={choices}
-            chosen={chosen ? [chosen.id] : []}
-            onPress={(id) => {
-              setOpen(false);
-              onChange(id);
-            }}
-          />
-        </Sheet>
+        <ChoiceSheet
+          title={label}
+          choices={choices}
+          chosenId={chosen?.id}
+          onChoose={onChange}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

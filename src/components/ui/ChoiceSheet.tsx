@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { ChoiceList } from './ChoiceList';
+import { Sheet } from './Sheet';
+
+export interface Choice {
+  id: string;
+  name: string;
+}
+
+interface ChoiceSheetProps {
+  title: string;
+  choices: readonly Choice[];
+  chosenId: string | undefined;
+  onChoose: (id: string) => void;
+  onClose: () => void;
+}
+
+/** Picks one of a list, and closes as soon as it is picked. */
+export function ChoiceSheet({
+  title,
+  choices,
+  chosenId,
+  onChoose,
+  onClose,
+}: ChoiceSheetProps): ReactElement {
+  return (
+    <Sheet list title={title} onClose={onClose}>
+      <ChoiceList
+        choices={choices}
+        chosen={chosenId ? [chosenId] : []}
+        onPress={(id) => {
+          onClose();
+          onChoose(id);
+        }}
+      />
+    </Sheet>
+  );
+}

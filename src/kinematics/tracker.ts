@@ -1,101 +1,109 @@
-import { measure } from './curves';
+import { LAB_CAPTURE_LIMIT_MS, largestMovementIn } from './capture';
+import { MovementBuilder } from './counting/movements';
+import { periodOf } from './signal/sampleTimes';
+import { Clock } from './stream/clock';
+import { FRAME_BYTES, int32At, POSITION_OFFSET } from './stream/frames';
+import { SampleLog } from './stream/sampleLog';
+import { StrokeFinder } from './stream/strokes';
+import { cut } from './trace';
 import type { Movement, Trace } from './types';
 
-export const FRAME_BYTES = 8;
-export const LAB_CAPTURE_LIMIT_MS = 300_000;
+/** The rate is read over this long, which gives it to a twentieth of a percent. */
+const RATE_WINDOW_MS = 2000;
 
-/** Turns an encoder's notifications into movements. One tracker serves a whole session. */
+/** A bar that stays within this is at rest: breathing and a racked bar's shiver are smaller. */
+const STILL_UM = 15_000;
+
+/**
+ * Turns an encoder's notifications into measured movements. One tracker serves a whole session.
+ * A frame passes from the clock to the sample log to the stroke finder, and most end there.
+ */
 export class MovementTracker {
+  /** The range of a whole repetition, if known. The parts of a stalled lift add up to it. */
   usualRangeM: number | null = null;
-  private tMs: number[] = [];
-  private posUm: number[] = [];
-  private stamp: number | null = null;
-  private clockMs = 0;
-  private periodMs = 0;
-  private movedAtMs = 0;
-  private riseFrom = -1;
-  private capture: { from: number; best: Movement | null } | null = null;
+
+  private readonly builder = new MovementBuilder();
+  private readonly strokes: StrokeFinder = new StrokeFinder((stroke) => {
+    if (this.capture) return;
+    const movement = this.builder.add(stroke, this.log.vetted(), this.usualRangeM);
+    if (movement) this.onMovement(movement);
+  });
+  private readonly log = new SampleLog(this.strokes);
+  private readonly clock = new Clock(this.log);
+
+  private capture: { fromMs: number; full: Trace | null } | null = null;
+  private restingUm = 0;
+  private restingSinceMs = 0;
 
   constructor(private readonly onMovement: (movement: Movement) => void) {}
 
   get positionM(): number {
-    return (this.posUm[this.posUm.length - 1] ?? 0) / 1e6;
-  }
-  get sampleRateHz(): number {
-    return this.periodMs && 1000 / this.periodMs;
-  }
-  get nowMs(): number {
-    return this.clockMs;
-  }
-  get stillForMs(): number {
-    return this.clockMs - this.movedAtMs;
+    return this.log.positionUm / 1e6;
   }
 
+  /** 0 until known. */
+  get sampleRateHz(): number {
+    const recent = cut(this.log.all(), { startMs: this.nowMs - RATE_WINDOW_MS, endMs: this.nowMs });
+    const periodMs = periodOf(recent.tMs);
+    return periodMs && 1000 / periodMs;
+  }
+
+  /** Time since the first frame, on the clock of the movements and their traces. */
+  get nowMs(): number {
+    return this.clock.nowMs;
+  }
+
+  /** For how long the bar has been seen at rest. Time without frames does not count. */
+  get stillForMs(): number {
+    return Math.min(this.nowMs - this.restingSinceMs, this.strokes.heardForMs);
+  }
+
+  /** Takes one notification, unless it is cut mid-frame. A `direction` of -1 turns the cord over. */
   feed(bytes: Uint8Array, direction: 1 | -1 = 1): void {
-    if (bytes.length % FRAME_BYTES) return;
-    const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-    for (let at = 0; at < bytes.length; at += FRAME_BYTES) {
-      this.add(view.getUint32(at, true), view.getInt32(at + 4, true) * direction);
+    const { length } = bytes;
+    if (length % FRAME_BYTES !== 0) return;
+    const { clock, capture } = this;
+    for (let at = 0; at < length; at += FRAME_BYTES) {
+      clock.add(int32At(bytes, at), int32At(bytes, at + POSITION_OFFSET) * direction);
+      const movedUm = this.log.positionUm - this.restingUm;
+      if (movedUm > STILL_UM || movedUm < -STILL_UM) {
+        this.restingUm += movedUm;
+        this.restingSinceMs = clock.nowMs;
+      }
+    }
+    if (capture && clock.nowMs - capture.fromMs > LAB_CAPTURE_LIMIT_MS) {
+      capture.full ??= this.takeSamples(capture.fromMs);
     }
   }
 
+  /** The link dropped: a movement under way is lost, and the clock and position may restart. */
   interrupt(): void {
-    this.stamp = null;
-    this.riseFrom = -1;
+    this.clock.interrupt();
+    this.log.interrupt();
+    this.strokes.abandon();
+    this.builder.forgetAll();
   }
 
-  beginSet(): void {}
+  /** The next movement will not extend an earlier one. */
+  beginSet(): void {
+    this.builder.forgetLift();
+  }
 
+  /** Keeps every sample from now on, and reports no movement, until `stopCapture`. */
   startCapture(): void {
-    this.capture = { from: this.tMs.length, best: null };
+    const fromMs = this.log.all().tMs.length > 0 ? this.nowMs + 1 : 0;
+    this.capture = { fromMs, full: null };
+    this.log.keepFromMs = fromMs;
   }
 
   stopCapture(): { trace: Trace; movement: Movement | null } {
-    if (this.riseFrom >= 0) this.close(this.tMs.length - 1);
-    const { from, best } = this.capture ?? { from: this.tMs.length, best: null };
+    const trace = this.capture?.full ?? this.takeSamples(this.capture?.fromMs ?? Infinity);
     this.capture = null;
-    const trace = this.traceFrom(from);
-    return { trace, movement: best && { ...best, trace } };
+    return { trace, movement: largestMovementIn(trace) };
   }
 
-  private add(stamp: number, posUm: number): void {
-    const stepMs = this.stamp === null ? 0 : (stamp - this.stamp) | 0;
-    if (this.stamp !== null && stepMs <= 0 && stepMs > -100) return;
-    this.stamp = stamp;
-    this.clockMs += Math.max(0, stepMs);
-    const velocity = stepMs > 0 ? (posUm - this.positionM * 1e6) / stepMs / 1000 : 0;
-    const last = this.tMs.push(this.clockMs) - 1;
-    this.posUm.push(posUm);
-    if (stepMs > 0) this.periodMs ||= stepMs;
-    if (Math.abs(velocity) > 0.05) this.movedAtMs = this.clockMs;
-    if (this.riseFrom < 0 && velocity > 0.05) this.riseFrom = last - 1;
-    else if (this.riseFrom >= 0 && velocity <= 1e-6) this.close(last - 1);
-  }
-
-  private close(end: number): void {
-    const start = this.riseFrom;
-    this.riseFrom = -1;
-    const phase = { startMs: this.tMs[start]!, endMs: this.tMs[end]! };
-    const trace = this.traceFrom(Math.max(0, start - 100));
-    const measures = measure(trace, phase, (this.posUm[end]! - this.posUm[start]!) / 1e6);
-    const movement = {
-      ...phase,
-      measures,
-      trace,
-      lowering: null,
-      hasGap: false,
-      extendsPrevious: false,
-    };
-    const { distanceM, durationS } = measures;
-    if (this.capture) {
-      if (distanceM > (this.capture.best?.measures.distanceM ?? 0)) this.capture.best = movement;
-    } else if (distanceM >= 0.1 && durationS >= 0.15 && durationS <= 5) this.onMovement(movement);
-  }
-
-  private traceFrom(from: number): Trace {
-    return {
-      tMs: Int32Array.from(this.tMs.slice(from)),
-      posUm: Int32Array.from(this.posUm.slice(from)),
-    };
+  private takeSamples(startMs: number): Trace {
+    this.log.keepFromMs = Infinity;
+    return cut(this.log.all(), { startMs, endMs: startMs + LAB_CAPTURE_LIMIT_MS });
   }
 }

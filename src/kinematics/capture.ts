@@ -1,0 +1,32 @@
+import { type Descent, descentWith, leadsTo, loweringOf } from './counting/lowering';
+import { measuresOf } from './signal/measures';
+import { phaseOf } from './signal/phase';
+import { heightOf, strokesIn } from './stream/strokes';
+import { cut } from './trace';
+import type { Movement, Trace } from './types';
+
+/** A Lab capture is one repetition, so five minutes means that someone forgot to press Stop. */
+export const LAB_CAPTURE_LIMIT_MS = 300_000;
+
+/** The largest concentric phase among a capture's samples, however small or slow. */
+export function largestMovementIn(trace: Trace): Movement | null {
+  const strokes = strokesIn(trace);
+  const rises = strokes.filter(({ direction }) => direction === 1);
+  for (const rise of rises.sort((a, b) => heightOf(b) - heightOf(a))) {
+    const phase = phaseOf(cut(trace, rise), 1);
+    if (!phase || phase.signal.witnessedM <= 0) continue;
+    const descent = strokes
+      .filter(({ direction, startMs }) => direction === -1 && startMs < rise.startMs)
+      .reduce<Descent | null>((last, stroke) => descentWith(stroke, last, trace), null);
+    return {
+      startMs: phase.startMs,
+      endMs: phase.endMs,
+      measures: measuresOf(phase),
+      lowering: descent && leadsTo(descent, rise) ? loweringOf(descent, phase) : null,
+      hasGap: phase.hasGap || rise.isCutShort,
+      extendsPrevious: false,
+      trace,
+    };
+  }
+  return null;
+}

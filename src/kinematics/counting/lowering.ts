@@ -1,0 +1,60 @@
+import { phaseOf } from '../signal/phase';
+import { heightOf, joined, type Stroke } from '../stream/strokes';
+import { concatenate, cut, type Span } from '../trace';
+import type { Lowering, Trace } from '../types';
+import { DEEPEST_SAG_M, LONGEST_STALL_MS } from './stalls';
+
+/** After a longer wait the bar was put down, and the next lift is a fresh start. */
+const LONGEST_PAUSE_MS = 10_000;
+
+/** A longer wait between the lowering and the lift is left out of the stored samples. */
+const LONGEST_STORED_WAIT_MS = 1000;
+
+/** A way down, which may be made of several strokes. */
+export interface Descent {
+  stroke: Stroke;
+  /** Timed like a lift, with the signs reversed. */
+  phase: Span & { topM: number; bottomM: number };
+}
+
+/** The latest descent, once a downward stroke has begun one or carried on after a hesitation. */
+export function descentWith(stroke: Stroke, last: Descent | null, log: Trace): Descent | null {
+  if (heightOf(stroke) <= DEEPEST_SAG_M) return last;
+  const samples = cut(log, stroke);
+  const timed = phaseOf(samples, -1);
+  if (!timed) return null;
+  const topM = samples.posUm[0]! / 1e6 - timed.start.positionM;
+  const phase = {
+    startMs: timed.startMs,
+    endMs: timed.endMs,
+    topM,
+    bottomM: topM - timed.distanceM,
+  };
+  if (!last || !leadsTo(last, stroke, LONGEST_STALL_MS)) return { stroke, phase };
+  return {
+    stroke: joined(last.stroke, stroke),
+    phase: { ...last.phase, endMs: phase.endMs, bottomM: phase.bottomM },
+  };
+}
+
+/** Whether a stroke sets off soon after a descent, from where that ended. */
+export function leadsTo({ stroke }: Descent, next: Stroke, withinMs = LONGEST_PAUSE_MS): boolean {
+  return (
+    next.startMs - stroke.endMs <= withinMs && Math.abs(next.fromM - stroke.toM) <= DEEPEST_SAG_M
+  );
+}
+
+export function loweringOf({ phase }: Descent, lift: Span): Lowering {
+  const distanceM = phase.topM - phase.bottomM;
+  const durationS = (phase.endMs - phase.startMs) / 1000;
+  const pauseS = Math.max(0, lift.startMs - phase.endMs) / 1000;
+  return { distanceM, durationS, meanVelMs: distanceM / durationS, pauseS };
+}
+
+/** The samples to store with a lift: all that its figures and its lowering's came from. */
+export function samplesOf(lift: Span, descent: Descent | null, log: Trace): Trace {
+  const down = descent?.stroke ?? lift;
+  return lift.startMs - down.endMs > LONGEST_STORED_WAIT_MS
+    ? concatenate(cut(log, down), cut(log, lift))
+    : cut(log, { startMs: down.startMs, endMs: lift.endMs });
+}

@@ -1,0 +1,85 @@
+import { MAX_DURATION_MS, MIN_DISTANCE_M, MIN_DURATION_MS } from '../definitions';
+import { LEAST_PART_M } from '../signal/edges';
+import { measuresOf } from '../signal/measures';
+import { type Phase, phaseOf } from '../signal/phase';
+import { heightOf, joined, type Stroke } from '../stream/strokes';
+import { cut } from '../trace';
+import type { Movement, Trace } from '../types';
+import { type Descent, descentWith, leadsTo, loweringOf, samplesOf } from './lowering';
+import { resumes } from './stalls';
+
+/** A stroke is measured only if its rough size is within this factor of passing the filter. */
+const ROUGHLY = 1.25;
+
+interface Lift {
+  stroke: Stroke;
+  descent: Descent | null;
+  isReported: boolean;
+}
+
+/** Joins the parts of a stalled lift, pairs it with its lowering, and applies the filter. */
+export class MovementBuilder {
+  private descent: Descent | null = null;
+  private lift: Lift | null = null;
+
+  forgetLift(): void {
+    this.lift = null;
+  }
+
+  forgetAll(): void {
+    this.lift = this.descent = null;
+  }
+
+  /** Takes each stroke as it closes, and returns the movement that it completes, if any. */
+  add(stroke: Stroke, log: Trace, usualRangeM: number | null): Movement | null {
+    if (stroke.direction === -1) {
+      this.descent = descentWith(stroke, this.descent, log);
+      return null;
+    }
+    if (heightOf(stroke) < LEAST_PART_M) return null;
+    const lift = (this.lift = this.liftWith(stroke, usualRangeM));
+    const movement = movementOf(lift, log);
+    if (movement) {
+      lift.isReported = true;
+      this.descent = null;
+    }
+    return movement;
+  }
+
+  private liftWith(rise: Stroke, usualM: number | null): Lift {
+    const { lift, descent } = this;
+    const loweredM = lift?.descent ? heightOf(lift.descent.stroke) : null;
+    if (lift && resumes(lift.stroke, rise, { usualM, loweredM })) {
+      return { ...lift, stroke: joined(lift.stroke, rise) };
+    }
+    const own = descent && leadsTo(descent, rise) ? descent : null;
+    return { stroke: rise, descent: own, isReported: false };
+  }
+}
+
+function movementOf({ stroke, descent, isReported }: Lift, log: Trace): Movement | null {
+  const isEndless = stroke.endMs - stroke.startMs > MAX_DURATION_MS * ROUGHLY;
+  if (isEndless || heightOf(stroke) * ROUGHLY < MIN_DISTANCE_M) return null;
+  const phase = phaseOf(cut(log, stroke), 1);
+  if (!phase || !passesFilter(phase)) return null;
+  return {
+    startMs: phase.startMs,
+    endMs: phase.endMs,
+    measures: measuresOf(phase),
+    lowering: descent && loweringOf(descent, phase),
+    hasGap: phase.hasGap || stroke.isCutShort,
+    extendsPrevious: isReported,
+    trace: samplesOf(stroke, descent, log),
+  };
+}
+
+/** Judged to the millimetre and the millisecond, so that a rise of exactly 0.10 m passes. */
+function passesFilter({ distanceM, startMs, endMs, signal }: Phase): boolean {
+  const durationMs = Math.round(endMs - startMs);
+  return (
+    Math.round(distanceM * 1000) >= MIN_DISTANCE_M * 1000 &&
+    durationMs >= MIN_DURATION_MS &&
+    durationMs <= MAX_DURATION_MS &&
+    signal.witnessedM >= LEAST_PART_M
+  );
+}

@@ -1,0 +1,41 @@
+import type { Span } from '../trace';
+import type { Trace } from '../types';
+import { condition, type Conditioned } from './condition';
+import { sharpEnd, sharpStart } from './corners';
+import { type Edge, edgesOf } from './edges';
+import { lowPass } from './lowPass';
+import { narrowSmoothing } from './smoothing';
+
+/** About how much of a stroke's time is the margin on either side of it. */
+const MARGINS_MS = 180;
+
+/** A rise or a descent. Its span is on the trace's clock; its edges count from the first sample. */
+export interface Phase extends Span {
+  start: Edge;
+  end: Edge;
+  distanceM: number;
+  hasGap: boolean;
+  signal: Conditioned;
+  /** The narrowly smoothed positions that the edges were found on. */
+  curve: Float64Array;
+}
+
+/** Times the phase in one stroke's samples. Null when they hold none. */
+export function phaseOf(trace: Trace, direction: 1 | -1): Phase | null {
+  const signal = condition(trace, direction);
+  if (!signal) return null;
+  const { readings, lengthMs } = signal;
+  const curve = lowPass(readings, narrowSmoothing(signal, lengthMs - MARGINS_MS));
+  const smooth = edgesOf(curve, lengthMs);
+  if (!smooth) return null;
+
+  const start = sharpStart(signal, curve, smooth.start);
+  const end = sharpEnd(signal, curve, smooth.end);
+  const distanceM = end.positionM - start.positionM;
+  if (!(end.timeMs > start.timeMs && distanceM > 0)) return null;
+
+  const startMs = trace.tMs[0]! + start.timeMs;
+  const endMs = trace.tMs[0]! + end.timeMs;
+  const hasGap = signal.gaps.some((gap) => gap.endMs > startMs && gap.startMs < endMs);
+  return { startMs, endMs, start, end, distanceM, hasGap, signal, curve };
+}

@@ -1,0 +1,63 @@
+/** Swapped or repeated notifications stay within this. A larger leap needs a second frame's word. */
+const TRUSTED_STEP_MS = 500;
+
+/** A clock that leaps further forward than this has restarted, like one that leaps back. */
+const LONGEST_SILENCE_MS = 3_600_000;
+
+/** How long a restart is taken to last, since the stamps cannot say: one frame at 100 Hz. */
+const RESTART_MS = 10;
+
+interface SampleSink {
+  add: (timeMs: number, posUm: number) => void;
+}
+
+/** Turns the encoder's stamps, which wrap and restart, into ms since its first frame. */
+export class Clock {
+  nowMs = 0;
+  private newestStamp: number | null = null;
+  private mayRestart = false;
+  private leap: { stamp: number; posUm: number } | null = null;
+
+  constructor(private readonly sink: SampleSink) {}
+
+  /** The next stamp is taken as it comes, and is never a late one. */
+  interrupt(): void {
+    this.mayRestart = this.newestStamp !== null;
+  }
+
+  add(stamp: number, posUm: number): void {
+    if (this.mayRestart) this.leapTo(stamp);
+    // A 32-bit difference is right across a wrap.
+    const stepMs = (stamp - (this.newestStamp ?? stamp)) | 0;
+    if (stepMs > TRUSTED_STEP_MS || stepMs < -TRUSTED_STEP_MS) {
+      this.addAfterLeap(stamp, posUm);
+      return;
+    }
+    const timeMs = this.nowMs + stepMs;
+    if (stepMs >= 0) {
+      this.nowMs = timeMs;
+      this.newestStamp = stamp;
+    }
+    this.leap = null;
+    this.sink.add(timeMs, posUm);
+  }
+
+  private addAfterLeap(stamp: number, posUm: number): void {
+    const { leap } = this;
+    const sinceLeapMs = leap ? Math.abs((stamp - leap.stamp) | 0) : 0;
+    if (!leap || sinceLeapMs === 0 || sinceLeapMs > TRUSTED_STEP_MS) {
+      this.leap = { stamp, posUm };
+      return;
+    }
+    this.leapTo(leap.stamp);
+    this.add(leap.stamp, leap.posUm);
+    this.add(stamp, posUm);
+  }
+
+  private leapTo(stamp: number): void {
+    const silenceMs = (stamp - this.newestStamp!) | 0;
+    this.nowMs += silenceMs > 0 && silenceMs <= LONGEST_SILENCE_MS ? silenceMs : RESTART_MS;
+    this.newestStamp = stamp;
+    this.mayRestart = false;
+  }
+}

@@ -4,7 +4,11 @@ import type { Motion } from './motion';
 // The definitions are restated here, so that the answers owe nothing to the code they test.
 const GRAVITY_MS2 = 9.81;
 const START_VELOCITY_MS = 0.05;
-const STEP_S = 0.0001;
+
+/** The curve is walked in steps, and each edge is then found within its step by halving. */
+const STEP_S = 0.001;
+const HALVINGS = 12;
+const NUDGE_S = 0.00001;
 
 export interface Answer extends Measures {
   startMs: number;
@@ -13,48 +17,61 @@ export interface Answer extends Measures {
   brakingMs2: number;
 }
 
-/** The true variables of a motion that is one rise, worked out on its noise-free curve. */
-export function answerOf(rise: Motion): Answer {
-  const at = (step: number): number => rise.positionAt(step * STEP_S);
-  const velocity = (step: number): number => (at(step + 1) - at(step)) / STEP_S;
-  const end = Math.floor(rise.durationS / STEP_S);
-  let start = 0;
-  while (start < end && velocity(start) <= START_VELOCITY_MS) start += 1;
+/** The first time from `fromS` at which something holds, or `toS` if it never does. */
+function firstTime(fromS: number, toS: number, holds: (timeS: number) => boolean): number {
+  let timeS = fromS;
+  while (timeS < toS && !holds(timeS)) timeS += STEP_S;
+  if (timeS >= toS) return toS;
+  for (let round = 1; round <= HALVINGS; round += 1) {
+    const earlierS = timeS - STEP_S / 2 ** round;
+    if (earlierS >= fromS && holds(earlierS)) timeS = earlierS;
+  }
+  return timeS;
+}
 
-  const peak = { velocity: 0, acceleration: 0, power: 0, braking: 0 };
-  let propulsiveEnd = end;
-  let work = 0;
-  let impulse = 0;
-  for (let step = start, now = velocity(start); step < end; step += 1) {
-    const next = step + 1 < end ? velocity(step + 1) : now;
-    const acceleration = (next - now) / STEP_S;
-    const force = acceleration + GRAVITY_MS2;
-    if (now > peak.velocity) propulsiveEnd = end;
-    else if (force < 0) propulsiveEnd = Math.min(propulsiveEnd, step + 1);
-    peak.velocity = Math.max(peak.velocity, now);
-    peak.acceleration = Math.max(peak.acceleration, acceleration);
-    peak.braking = Math.max(peak.braking, -acceleration);
-    peak.power = Math.max(peak.power, force * now);
-    work += force * now * STEP_S;
-    impulse += force * STEP_S;
-    now = next;
+/** The true variables of a motion's first rise, worked out on its noise-free curve. */
+export function answerOf({ positionAt: at, durationS: lastS }: Motion): Answer {
+  const velocityAt = (timeS: number): number => (at(timeS + NUDGE_S) - at(timeS)) / NUDGE_S;
+  const accelAt = (timeS: number): number =>
+    (velocityAt(timeS + NUDGE_S) - velocityAt(timeS)) / NUDGE_S;
+  const startS = firstTime(0, lastS, (timeS) => velocityAt(timeS) > START_VELOCITY_MS);
+  const endS = firstTime(startS, lastS, (timeS) => velocityAt(timeS) <= 0);
+  const durationS = endS - startS;
+
+  const peak = { atS: startS, velocity: 0, accel: 0, power: 0, braking: 0 };
+  const steps = Math.ceil(durationS / STEP_S);
+  let meanPowerWPerKg = 0;
+  let meanForceNPerKg = 0;
+  for (let step = 0.5; step < steps; step += 1) {
+    const timeS = startS + (durationS * step) / steps;
+    const velocity = velocityAt(timeS);
+    const accel = accelAt(timeS);
+    const force = accel + GRAVITY_MS2;
+    if (velocity > peak.velocity) peak.atS = timeS;
+    peak.velocity = Math.max(peak.velocity, velocity);
+    peak.accel = Math.max(peak.accel, accel);
+    peak.braking = Math.max(peak.braking, -accel);
+    peak.power = Math.max(peak.power, force * velocity);
+    meanPowerWPerKg += (force * velocity) / steps;
+    meanForceNPerKg += force / steps;
   }
 
-  const durationS = (end - start) * STEP_S;
-  const propulsiveDurationS = (propulsiveEnd - start) * STEP_S;
+  const brakes = (timeS: number): boolean => accelAt(timeS) < -GRAVITY_MS2;
+  const pushedToS = peak.braking > GRAVITY_MS2 ? firstTime(peak.atS, endS, brakes) : endS;
+  const distanceM = at(endS) - at(startS);
   return {
-    startMs: start * STEP_S * 1000,
-    endMs: end * STEP_S * 1000,
+    startMs: startS * 1000,
+    endMs: endS * 1000,
     brakingMs2: peak.braking,
-    meanVelMs: (at(end) - at(start)) / durationS,
-    meanPropVelMs: (at(propulsiveEnd) - at(start)) / propulsiveDurationS,
+    meanVelMs: distanceM / durationS,
+    meanPropVelMs: (at(pushedToS) - at(startS)) / (pushedToS - startS),
     peakVelMs: peak.velocity,
-    peakAccelMs2: peak.acceleration,
-    distanceM: at(end) - at(start),
+    peakAccelMs2: peak.accel,
+    distanceM,
     durationS,
-    propulsiveDurationS,
-    meanPowerWPerKg: work / durationS,
+    propulsiveDurationS: pushedToS - startS,
+    meanPowerWPerKg,
     peakPowerWPerKg: peak.power,
-    meanForceNPerKg: impulse / durationS,
+    meanForceNPerKg,
   };
 }

@@ -1,5 +1,6 @@
 export { type Answer, answerOf } from './answers';
 export { type EncoderOptions, sample, toFrames } from './encoder';
+export { humanRise } from './humanRise';
 export { bell, type Motion, pause, sequence, steadyRise, stroke, together } from './motion';
 export { type Draw, seeded } from './random';
 export { repetition } from './repetition';

@@ -1,5 +1,5 @@
 import { GRAVITY_MS2 } from './definitions';
-import { condition } from './signal/condition';
+import { condition, type Conditioned } from './signal/condition';
 import { type Motion, motionOf } from './signal/derivatives';
 import { GRID_MS, valueAt } from './signal/grid';
 import { lowPass } from './signal/lowPass';
@@ -10,67 +10,78 @@ import { joined, strokesIn } from './stream/strokes';
 import { cut, type Span } from './trace';
 import type { Curves, Trace } from './types';
 
-/** A fitted motion whose grid counts from `originMs` on the trace's clock. */
-interface Piece {
-  originMs: number;
-  motion: Motion;
-}
+/** Reads a fitted signal at a time on the trace's clock. */
+type Reader = (name: keyof Motion, timeMs: number) => number;
 
 /**
- * A stored trace's signals, for drawing. The lift is fitted exactly as it was for its figures, so
- * its peaks are the stored ones. What comes before and after it is fitted on its own.
+ * A stored trace's signals, for drawing. The lift is fitted exactly as it was for its figures, and
+ * on the same grid, so its peaks are the stored ones. What lies around it is fitted on its own.
  */
 export function curvesOf(trace: Trace, lift: Span): Curves {
   const firstMs = trace.tMs[0] ?? 0;
-  const lastMs = trace.tMs[trace.tMs.length - 1] ?? 0;
+  // No sample follows the last one to show whether it is a spike.
+  const lastMs = Math.max(trace.tMs[trace.tMs.length - 2] ?? firstMs, lift.endMs);
+  const fitted = (startMs: number, endMs: number): Reader | null => {
+    const signal = condition(cut(trace, { startMs, endMs }), 1);
+    if (!signal) return null;
+    const smoothing = narrowSmoothing(signal, lift.endMs - lift.startMs);
+    return readerOf(signal, motionOf(lowPass(signal.readings, smoothing)));
+  };
+
   const phase = phaseAt(trace, lift);
-  const pieceOver = (startMs: number, endMs: number): Piece | null =>
-    pieceOf(cut(trace, { startMs, endMs }), lift.endMs - lift.startMs);
+  if (!phase) {
+    const whole = fitted(firstMs, lastMs);
+    return tabulated(whole ?? (() => 0), whole ? gridOver(firstMs, lastMs) : [], lift.startMs);
+  }
+  const { signal, start, end, startMs, endMs } = phase;
+  const during = readerOf(signal, motionDuring(phase));
+  const before =
+    fitted(firstMs, start.kind === 'smooth' ? endMs : startMs) ?? held(during, startMs);
+  const after = fitted(end.kind === 'smooth' ? startMs : endMs, lastMs) ?? held(during, endMs);
+  return tabulated(
+    (name, timeMs) => (timeMs < startMs ? before : timeMs > endMs ? after : during)(name, timeMs),
+    gridOver(firstMs + ((signal.originMs - firstMs) % GRID_MS), lastMs),
+    lift.startMs,
+  );
+}
 
-  const whole = pieceOver(firstMs, lastMs);
-  const during = phase && {
-    originMs: Math.round(phase.startMs - phase.start.timeMs),
-    motion: motionDuring(phase),
-  };
-  const before = phase && phase.start.kind !== 'smooth' ? pieceOver(firstMs, phase.startMs) : whole;
-  const after = phase && phase.end.kind !== 'smooth' ? pieceOver(phase.endMs, lastMs) : whole;
+/** Finds the strokes that the lift was measured on, and so the very same samples. */
+function phaseAt(trace: Trace, lift: Span): Phase | null {
+  const rises = strokesIn(trace).filter(({ direction }) => direction === 1);
+  const first = rises.filter(({ startMs }) => startMs <= lift.startMs).pop();
+  const last = rises.find(({ endMs }) => endMs >= Math.floor(lift.endMs) - 1);
+  return first && last ? phaseOf(cut(trace, joined(first, last)), 1) : null;
+}
 
-  const fromMs = firstMs + (((during?.originMs ?? firstMs) - firstMs) % GRID_MS);
-  const count = whole ? Math.floor((lastMs - fromMs) / GRID_MS) + 1 : 0;
-  const timesMs = new Float64Array(count).map((_, node) => fromMs + node * GRID_MS);
+function readerOf({ originMs, originM, lengthMs }: Conditioned, motion: Motion): Reader {
+  return (name, timeMs) =>
+    valueAt(motion[name], Math.min(lengthMs, Math.max(0, timeMs - originMs))) +
+    (name === 'positionM' ? originM : 0);
+}
 
-  const read = (name: keyof Motion, timeMs: number): number => {
-    const piece = timeMs < lift.startMs ? before : timeMs > lift.endMs ? after : (during ?? whole);
-    if (piece) return valueAt(piece.motion[name], Math.max(0, timeMs - piece.originMs));
-    // With too few samples beyond a corner to fit, the bar is drawn at rest there.
-    const cornerMs = timeMs < lift.startMs ? lift.startMs : lift.endMs;
-    return name === 'positionM' && during ? read(name, cornerMs) : 0;
-  };
-  const originM = read('positionM', lift.startMs);
-  const velocityMs = timesMs.map((timeMs) => read('velocityMs', timeMs));
-  const accelMs2 = timesMs.map((timeMs) => read('accelMs2', timeMs));
+/** Stands in for a margin with too few samples to fit. */
+function held(read: Reader, atMs: number): Reader {
+  return (name) => (name === 'positionM' ? read(name, atMs) : 0);
+}
+
+function gridOver(fromMs: number, toMs: number): number[] {
+  const length = Math.floor((toMs - fromMs) / GRID_MS) + 1;
+  return Array.from({ length }, (_, node) => fromMs + node * GRID_MS);
+}
+
+function tabulated(read: Reader, timesMs: number[], zeroMs: number): Curves {
+  const column = (at: (timeMs: number) => number): Float64Array =>
+    new Float64Array(timesMs.map(at));
+  const zeroM = read('positionM', zeroMs);
+  const velocityMs = column((timeMs) => read('velocityMs', timeMs));
+  const accelMs2 = column((timeMs) => read('accelMs2', timeMs));
   const forceNPerKg = accelMs2.map((accel) => accel + GRAVITY_MS2);
   return {
-    timeS: timesMs.map((timeMs) => (timeMs - lift.startMs) / 1000),
-    positionM: timesMs.map((timeMs) => read('positionM', timeMs) - originM),
+    timeS: column((timeMs) => (timeMs - zeroMs) / 1000),
+    positionM: column((timeMs) => read('positionM', timeMs) - zeroM),
     velocityMs,
     accelMs2,
     forceNPerKg,
     powerWPerKg: forceNPerKg.map((force, node) => force * velocityMs[node]!),
   };
-}
-
-function phaseAt(trace: Trace, { startMs, endMs }: Span): Phase | null {
-  const parts = strokesIn(trace).filter((rise) => {
-    if (rise.direction !== 1) return false;
-    const middleMs = (rise.startMs + rise.endMs) / 2;
-    return middleMs > startMs ? middleMs < endMs : rise.endMs >= endMs;
-  });
-  return parts.length > 0 ? phaseOf(cut(trace, parts.reduce(joined)), 1) : null;
-}
-
-function pieceOf(samples: Trace, liftMs: number): Piece | null {
-  const signal = condition(samples, 1);
-  const curve = signal && lowPass(signal.readings, narrowSmoothing(signal, liftMs));
-  return curve && { originMs: samples.tMs[0]!, motion: motionOf(curve) };
 }

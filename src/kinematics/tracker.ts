@@ -25,7 +25,7 @@ export class MovementTracker {
   private readonly builder = new MovementBuilder();
   private readonly strokes: StrokeFinder = new StrokeFinder((stroke) => {
     if (this.capture) return;
-    const movement = this.builder.add(stroke, this.log.vetted(), this.usualRangeM);
+    const movement = this.builder.add(stroke, this.log.all(), this.usualRangeM);
     if (movement) this.onMovement(movement);
   });
   private readonly log = new SampleLog(this.strokes);
@@ -78,6 +78,7 @@ export class MovementTracker {
 
   /** The link dropped: a movement under way is lost, and the clock and position may restart. */
   interrupt(): void {
+    if (!this.clock.hasStarted) return;
     this.clock.interrupt();
     this.log.interrupt();
     this.strokes.abandon();
@@ -91,7 +92,7 @@ export class MovementTracker {
 
   /** Keeps every sample from now on, and reports no movement, until `stopCapture`. */
   startCapture(): void {
-    const fromMs = this.log.all().tMs.length > 0 ? this.nowMs + 1 : 0;
+    const fromMs = this.clock.hasStarted ? this.nowMs + 1 : 0;
     this.capture = { fromMs, full: null };
     this.log.keepFromMs = fromMs;
   }

@@ -1,6 +1,7 @@
+import { LEAST_PART_M } from '../signal/edges';
 import { phaseOf } from '../signal/phase';
 import { heightOf, joined, type Stroke } from '../stream/strokes';
-import { concatenate, cut, type Span } from '../trace';
+import { concatenate, countBefore, cut, type Span } from '../trace';
 import type { Lowering, Trace } from '../types';
 import { DEEPEST_SAG_M, LONGEST_STALL_MS } from './stalls';
 
@@ -20,10 +21,9 @@ export interface Descent {
 /** The latest descent, once a downward stroke has begun one or carried on after a hesitation. */
 export function descentWith(stroke: Stroke, last: Descent | null, log: Trace): Descent | null {
   if (heightOf(stroke) <= DEEPEST_SAG_M) return last;
-  const samples = cut(log, stroke);
-  const timed = phaseOf(samples, -1);
-  if (!timed) return null;
-  const topM = samples.posUm[0]! / 1e6 - timed.start.positionM;
+  const timed = phaseOf(cut(log, stroke), -1);
+  if (!timed || timed.signal.witnessedM < LEAST_PART_M) return null;
+  const topM = timed.signal.originM - timed.start.positionM;
   const phase = {
     startMs: timed.startMs,
     endMs: timed.endMs,
@@ -51,10 +51,15 @@ export function loweringOf({ phase }: Descent, lift: Span): Lowering {
   return { distanceM, durationS, meanVelMs: distanceM / durationS, pauseS };
 }
 
-/** The samples to store with a lift: all that its figures and its lowering's came from. */
+/**
+ * The samples to store with a lift: all that its figures and its lowering's came from, and the one
+ * that vouched for the last of those. Fed to a new tracker, they give the same movement again.
+ */
 export function samplesOf(lift: Span, descent: Descent | null, log: Trace): Trace {
-  const down = descent?.stroke ?? lift;
-  return lift.startMs - down.endMs > LONGEST_STORED_WAIT_MS
-    ? concatenate(cut(log, down), cut(log, lift))
-    : cut(log, { startMs: down.startMs, endMs: lift.endMs });
+  const endMs = log.tMs[countBefore(log.tMs, lift.endMs + 1)]!;
+  const up = { startMs: lift.startMs, endMs: Math.min(endMs, lift.endMs + LONGEST_STORED_WAIT_MS) };
+  const down = descent?.stroke ?? up;
+  return up.startMs - down.endMs > LONGEST_STORED_WAIT_MS
+    ? concatenate(cut(log, down), cut(log, up))
+    : cut(log, { startMs: down.startMs, endMs: up.endMs });
 }

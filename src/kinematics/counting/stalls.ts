@@ -1,7 +1,7 @@
 import { heightOf, type Stroke } from '../stream/strokes';
 
 /** A lifter who is stuck for longer than this, or sinks further, has given up on the lift. */
-export const LONGEST_STALL_MS = 2000;
+export const LONGEST_STALL_MS = 3000;
 export const DEEPEST_SAG_M = 0.06;
 
 /** The ranges of one lifter's full repetitions differ by less than this share. */

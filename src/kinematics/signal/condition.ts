@@ -11,8 +11,10 @@ export const FEWEST_READINGS = 5;
 /** No cord is steadier than this, so a cleaner signal is taken to have been filtered already. */
 const LEAST_NOISE_M = 0.00002;
 
-/** Samples made ready for fitting. Times count from the first sample. */
+/** Samples made ready for fitting. Times and heights count from the first sample, the origin. */
 export interface Conditioned extends Coverage {
+  originMs: number;
+  originM: number;
   samples: TimedSamples;
   readings: Readings;
   /** The time from one reading to the next. */
@@ -34,6 +36,8 @@ export function condition(trace: Trace, direction: 1 | -1): Conditioned | null {
   const lengthMs = times[times.length - 1]!;
   return {
     ...coverageOf(trace, periodMs),
+    originMs: trace.tMs[0]!,
+    originM: trace.posUm[0]! / 1e6,
     samples,
     readings,
     spacingMs: periodMs * samples.pool,

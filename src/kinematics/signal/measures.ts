@@ -11,8 +11,10 @@ import { wideSmoothing } from './smoothing';
 
 /** The motion within a phase, smoothed for its peaks. The fit sees nothing beyond a corner. */
 export function motionDuring({ signal, curve, start, end }: Phase): Motion {
+  // The first curve rings beside a dead edge, and is then no guide for sharpening.
+  const rings = start.kind === 'dead' || end.kind === 'dead';
   const readings = readingsWithin(
-    sharpenReadings(signal, curve),
+    rings ? signal.readings : sharpenReadings(signal, curve),
     start.kind === 'smooth' ? 0 : start.timeMs + GRID_MS,
     end.kind === 'smooth' ? Infinity : end.timeMs - GRID_MS,
   );

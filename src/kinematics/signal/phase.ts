@@ -34,8 +34,8 @@ export function phaseOf(trace: Trace, direction: 1 | -1): Phase | null {
   const distanceM = end.positionM - start.positionM;
   if (!(end.timeMs > start.timeMs && distanceM > 0)) return null;
 
-  const startMs = trace.tMs[0]! + start.timeMs;
-  const endMs = trace.tMs[0]! + end.timeMs;
+  const startMs = signal.originMs + start.timeMs;
+  const endMs = signal.originMs + end.timeMs;
   const hasGap = signal.gaps.some((gap) => gap.endMs > startMs && gap.startMs < endMs);
   return { startMs, endMs, start, end, distanceM, hasGap, signal, curve };
 }

@@ -20,9 +20,13 @@ export class Clock {
 
   constructor(private readonly sink: SampleSink) {}
 
+  get hasStarted(): boolean {
+    return this.newestStamp !== null;
+  }
+
   /** The next stamp is taken as it comes, and is never a late one. */
   interrupt(): void {
-    this.mayRestart = this.newestStamp !== null;
+    this.mayRestart = true;
   }
 
   add(stamp: number, posUm: number): void {

@@ -31,12 +31,7 @@ export class SampleLog {
 
   /** A view of every sample, good until the next is added. */
   all(): Trace {
-    return this.view(this.count);
-  }
-
-  /** Like `all`, without the newest sample, which only its successor can vouch for. */
-  vetted(): Trace {
-    return this.view(this.vettedCount);
+    return { tMs: this.tMs.subarray(0, this.count), posUm: this.posUm.subarray(0, this.count) };
   }
 
   /** The newest sample will have no successor to vouch for it, so it is not handed on. */
@@ -112,9 +107,5 @@ export class SampleLog {
     };
     this.tMs = renewed(this.tMs);
     this.posUm = renewed(this.posUm);
-  }
-
-  private view(count: number): Trace {
-    return { tMs: this.tMs.subarray(0, count), posUm: this.posUm.subarray(0, count) };
   }
 }

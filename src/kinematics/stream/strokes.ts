@@ -51,7 +51,8 @@ export class StrokeFinder {
 
   read(tMs: Int32Array, posUm: Int32Array, at: number): void {
     const timeMs = tMs[at]!;
-    if (timeMs <= this.lastMs) return;
+    // Each stamp is read once, at its last sample.
+    if (timeMs <= this.lastMs || timeMs === tMs[at + 1]) return;
     if (timeMs - this.lastMs > OUTAGE_MS) {
       if (this.rise?.stoppedMs === null) this.rise.isCutShort = true;
       this.finish();

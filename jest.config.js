@@ -11,6 +11,8 @@ module.exports = {
       displayName: 'logic',
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/cloud/'],
+      // Looking these up in the sandbox is slow enough to show in the simulations.
+      sandboxInjectedGlobals: ['Math', 'JSON', 'Object', 'Array', 'Map', 'Set', 'Number', 'String'],
       transform: { '\\.tsx?$': '@swc/jest' },
     },
     {

@@ -25,6 +25,8 @@ export interface DevHandle extends StandIns {
 declare global {
   interface Window {
     tautline: DevHandle;
+    /** Set by the scale benchmark before the app loads. */
+    presetStorage?: Promise<StandIns['storage']>;
   }
 }
 
@@ -32,7 +34,7 @@ export async function buildStandIns(): Promise<StandIns> {
   const browserPhone = createBrowserPhone();
   return {
     ...browserPhone,
-    storage: await openBrowserStorage(),
+    storage: await (window.presetStorage ?? openBrowserStorage()),
     encoder: createScriptedEncoder(),
     cues: createLoggedCues(browserPhone.faults),
     files: createBrowserFiles(),

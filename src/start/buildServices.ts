@@ -2,12 +2,14 @@ import { createLogbook } from '@/data/logbook';
 import type { Adapters } from '@/ports/adapters';
 import { createAccount } from '@/state/account/account';
 import { createEncoderLink } from '@/state/link/encoderLink';
+import { retryWrites } from '@/state/retryWrites';
 import type { Services } from '@/state/services';
 import { isLifting, Training } from '@/state/training/training';
 
 export function buildServices(adapters: Adapters): Services {
   const { storage, encoder, cues, files, phone, faults, restAlarm, backend } = adapters;
   const logbook = createLogbook({ storage, randomId: phone.randomId, faults });
+  retryWrites(logbook, phone);
   const link = createEncoderLink({ transport: encoder, logbook, phone, faults });
   const account = createAccount({ backend, logbook, phone, faults });
   const training = new Training({ logbook, link, cues, restAlarm, phone });

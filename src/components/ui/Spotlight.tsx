@@ -34,7 +34,7 @@ export function Spotlight({
         <Txt type="display" colour="onFill" digits>
           {value}
           {unit ? (
-            <Txt type="subheading" colour="onFillMuted" style={styles.unit}>{` ${unit}`}</Txt>
+            <Txt type="subheading" colour="onFillMuted" style={styles.unit}>{`\u2002${unit}`}</Txt>
           ) : null}
         </Txt>
         {detail ? <Txt colour="onFillMuted">{detail}</Txt> : null}

@@ -1,4 +1,4 @@
-import { addDays, startOfDay, startOfYear, subDays } from 'date-fns';
+import { addDays, startOfDay, subDays } from 'date-fns';
 
 /** Whole days in the phone's time zone, both ends included. A null end is open. */
 export interface DayRange {
@@ -14,7 +14,6 @@ export const RANGE_PRESETS = {
   Today: pastDays(1),
   '7 days': pastDays(7),
   '30 days': pastDays(30),
-  'This year': (today: Date): DayRange => ({ first: startOfYear(today), last: today }),
   'All time': (): DayRange => ({ first: null, last: null }),
 };
 

@@ -91,6 +91,8 @@ test('review: Export takes a date range or chosen sessions, raw samples and semi
 
   await radio(page, 'Sessions').click();
   await button(page, /^Sessions:/).click();
+  await button(page, 'Athlete: Test One').click();
+  await radio(page, 'All athletes').click();
   await page.getByRole('checkbox', { name: 'Test Two' }).click();
   await button(page, 'Done').click();
   await radio(page, 'Raw samples').click();

@@ -1,4 +1,16 @@
-import { button, expect, expectAccessible, field, launch, test, text } from './support/app';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  launch,
+  openTab,
+  seed,
+  test,
+  text,
+} from './support/app';
+import { connectEncoder, liftAt } from './support/encoder';
+import { live, ONE_LIFTER, startSet } from './support/training';
 
 test('review: Settings play each cue at the chosen volume, and are kept over a restart', async ({
   page,
@@ -43,6 +55,33 @@ test('review: Settings play each cue at the chosen volume, and are kept over a r
   await expect(toggle('Silent while audio cues are off')).toBeChecked();
   await toggle('Audio cues').first().click();
   await expect(text(page, '55%')).toBeVisible();
+});
+
+test('review: Settings reach a session, where 135 lb reads back as 135 and is stored in kilograms', async ({
+  page,
+}) => {
+  await launch(page, '/settings');
+  await seed(page, ONE_LIFTER);
+  await connectEncoder(page);
+  await page.getByRole('radio', { name: 'lb' }).click();
+  await button(page, /^Default rest/).click();
+  await page.getByRole('radio', { name: '3:00' }).click();
+
+  await openTab(page, 'Athletes');
+  await button(page, 'Start session').click();
+  await expect(field(page, 'Rest')).toHaveValue('180');
+  await startSet(page, { fields: { Load: '135' } });
+  await liftAt(page, [0.8]);
+  await expect(live(page, 'Reps')).toHaveText('1');
+  await button(page, 'End set').click();
+  await expect(field(page, 'Next load')).toHaveValue('135');
+  await button(page, 'Finish session').click();
+  await expect(button(page, 'Export CSV')).toBeVisible();
+  await expect(text(page, /\b135 lb/).first()).toBeVisible();
+  const storedKg = await page.evaluate(
+    () => window.tautline.services.logbook.sessions.scan().next().value?.sets[0].loadKg,
+  );
+  expect(storedKg).toBeCloseTo(61.235, 3);
 });
 
 test('access: Settings and its sheets', async ({ page }) => {

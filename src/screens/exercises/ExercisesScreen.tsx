@@ -9,11 +9,11 @@ import {
   Button,
   Column,
   Icon,
-  IconChip,
   LIST_CONTENT,
   Page,
   Panel,
   Row,
+  Tag,
   Txt,
 } from '@/components/ui';
 import { formatVelocity } from '@/domain/format';
@@ -59,15 +59,13 @@ function ExerciseCard({ exercise }: { exercise: Exercise }): ReactElement {
   return (
     <Panel onPress={() => router.push({ pathname: '/exercise-form', params: { id } })}>
       <Row>
-        <IconChip icon={Dumbbell} size={44} />
-        <Column grow>
+        <Column grow gap="s">
           <Txt type="cardTitle">{name}</Txt>
-          <Txt type="caption" colour="muted">
-            {`1RM at ${formatVelocity(mvtMs)} m/s${includeBodyMass ? ' · With body mass' : ''}`}
-          </Txt>
-          <Txt type="caption" colour="muted">
-            {HEADLINES[headline].label}
-          </Txt>
+          <Row wrap gap="xs">
+            <Tag label={`1RM at ${formatVelocity(mvtMs)} m/s`} />
+            <Tag ink="text" ground="track" label={`${HEADLINES[headline].short} velocity`} />
+            {includeBodyMass && <Tag ink="text" ground="track" label="Body mass counts" />}
+          </Row>
         </Column>
         <Icon icon={ChevronRight} colour="muted" size={18} />
       </Row>

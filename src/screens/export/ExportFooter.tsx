@@ -11,7 +11,7 @@ const EXCEL_ROWS = 1_048_575;
 const DISK_FULL = /ENOSPC|no space|enough space|out of space/i;
 
 const WHY_NO_SAMPLES = {
-  done: 'They are on the phone that recorded them. Turn on raw sample sync there.',
+  done: 'They are on the phone that recorded them. Turn on “Sync raw samples” there.',
   unreachable: 'The cloud could not be reached. Go online and export again.',
   signedOut: 'Sign in to fetch them, or export from the phone that recorded them.',
 };

@@ -105,7 +105,7 @@ export function ExportScreen({
       ) : (
         <RangeChoices scope={range} onChange={(changed) => choose({ range: changed })} />
       )}
-      <FileChoices {...rows} onChange={choose} />
+      <FileChoices {...rows} rawBytes={survey?.rawBytes} onChange={choose} />
     </Page>
   );
 }

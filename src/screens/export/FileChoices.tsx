@@ -9,46 +9,49 @@ import { useSettings } from '@/state/useSettings';
 
 export type RowChoices = Pick<ExportRequest, 'level' | 'withDiscarded'>;
 
-const LEVELS = [
-  {
-    value: 'repetitions',
-    icon: Table,
-    title: 'Per repetition',
-    detail: 'Every variable, and the loss',
-  },
-  {
-    value: 'samples',
-    icon: Activity,
-    title: 'Raw samples',
-    detail: 'The encoder’s time and position',
-  },
-] as const;
-
 const DIALECTS = [
   { value: 'comma', title: 'Commas', detail: 'With decimal points, as in 0.82' },
   { value: 'semicolon', title: 'Semicolons', detail: 'With decimal commas, as in 0,82' },
 ] as const;
 
+interface FileChoicesProps extends RowChoices {
+  rawBytes: number | undefined;
+  onChange: (change: Partial<RowChoices>) => void;
+}
+
+function roughSize(bytes: number): string {
+  const megabytes = Number((bytes / 1e6).toPrecision(1));
+  return megabytes < 1000 ? `${megabytes} MB` : `${megabytes / 1000} GB`;
+}
+
 /** What the file's rows are, and how they are written. The separator is remembered. */
 export function FileChoices({
   level,
   withDiscarded,
+  rawBytes,
   onChange,
-}: RowChoices & { onChange: (change: Partial<RowChoices>) => void }): ReactElement {
+}: FileChoicesProps): ReactElement {
   const { logbook } = useServices();
   const { csvDialect } = useSettings();
   return (
     <>
       <RowGroup label="Rows">
-        {LEVELS.map(({ value, ...row }) => (
-          <TickRow
-            key={value}
-            role="radio"
-            {...row}
-            on={level === value}
-            onChange={() => onChange({ level: value })}
-          />
-        ))}
+        <TickRow
+          role="radio"
+          icon={Table}
+          title="Per repetition"
+          detail="Every variable, and the loss"
+          on={level === 'repetitions'}
+          onChange={() => onChange({ level: 'repetitions' })}
+        />
+        <TickRow
+          role="radio"
+          icon={Activity}
+          title="Raw samples"
+          detail={`Time and position${rawBytes ? `, about ${roughSize(rawBytes)}` : ''}`}
+          on={level === 'samples'}
+          onChange={() => onChange({ level: 'samples' })}
+        />
         <SwitchRow
           icon={EyeOff}
           title="Add discarded reps"

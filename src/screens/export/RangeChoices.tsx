@@ -1,16 +1,19 @@
 import { format, startOfToday } from 'date-fns';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Calendar } from './Calendar';
-import { PickerField, Pill, PillStrip, Row, Sheet } from '@/components/ui';
+import { PickerField, Pill, Row, Sheet } from '@/components/ui';
 import { RANGE_PRESETS, sameRange, withEnd, type DayRange } from '@/domain/dayRange';
 import { FilterPill } from '@/screens/history/FilterPill';
 import type { RangeScope } from '@/state/export/survey';
 import { useLogbook } from '@/state/useLogbook';
+import { SPACE } from '@/theme';
 
 const ENDS = [
   { key: 'first', label: 'From', title: 'First day', open: 'The start' },
   { key: 'last', label: 'To', title: 'Last day', open: 'Today' },
 ] as const;
+const DATE_FIELD_WIDTH = 136;
 
 interface RangeChoicesProps {
   scope: RangeScope;
@@ -19,6 +22,7 @@ interface RangeChoicesProps {
 
 export function RangeChoices({ scope, onChange }: RangeChoicesProps): ReactElement {
   const { athleteId, exerciseId, days } = scope;
+  const { fontScale } = useWindowDimensions();
   const [today] = useState(startOfToday);
   const [picking, setPicking] = useState<(typeof ENDS)[number] | null>(null);
   const athlete = useLogbook(({ athletes }) => (athleteId ? athletes.get(athleteId) : null));
@@ -30,7 +34,7 @@ export function RangeChoices({ scope, onChange }: RangeChoicesProps): ReactEleme
 
   return (
     <>
-      <Row gap="s">
+      <Row wrap gap="s">
         <FilterPill
           of="athletes"
           chosen={athlete}
@@ -42,22 +46,7 @@ export function RangeChoices({ scope, onChange }: RangeChoicesProps): ReactEleme
           onChange={(id) => onChange({ ...scope, exerciseId: id })}
         />
       </Row>
-      <Row gap="s">
-        {ENDS.map((end) => {
-          const day = days[end.key];
-          return (
-            <PickerField
-              key={end.key}
-              grow
-              label={end.label}
-              value={day ? format(day, 'd MMM yy') : end.open}
-              placeholder={end.open}
-              onPress={() => setPicking(end)}
-            />
-          );
-        })}
-      </Row>
-      <PillStrip>
+      <Row wrap gap="xs" role="radiogroup" aria-label="Usual ranges">
         {Object.entries(RANGE_PRESETS).map(([label, preset]) => (
           <Pill
             key={label}
@@ -65,9 +54,25 @@ export function RangeChoices({ scope, onChange }: RangeChoicesProps): ReactEleme
             label={label}
             on={sameRange(days, preset(today))}
             onPress={() => chooseDays(preset(today))}
+            style={styles.preset}
           />
         ))}
-      </PillStrip>
+      </Row>
+      <Row wrap gap="s">
+        {ENDS.map((end) => {
+          const day = days[end.key];
+          return (
+            <View key={end.key} style={[styles.end, { flexBasis: DATE_FIELD_WIDTH * fontScale }]}>
+              <PickerField
+                label={end.label}
+                value={day ? format(day, 'd MMM yy') : end.open}
+                placeholder={end.open}
+                onPress={() => setPicking(end)}
+              />
+            </View>
+          );
+        })}
+      </Row>
       {picking && (
         <Sheet title={picking.title} onClose={() => setPicking(null)}>
           <Calendar
@@ -81,3 +86,8 @@ export function RangeChoices({ scope, onChange }: RangeChoicesProps): ReactEleme
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  end: { flexGrow: 1, flexShrink: 1 },
+  preset: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACE.s },
+});

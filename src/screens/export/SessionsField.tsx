@@ -1,12 +1,24 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
-import { Button, LIST_CONTENT, PickerField, Section, Sheet, TickRow, Txt } from '@/components/ui';
+import { FlatList, StyleSheet } from 'react-native';
+import {
+  Button,
+  LIST_CONTENT,
+  Panel,
+  PickerField,
+  Row,
+  Section,
+  Sheet,
+  TickRow,
+  Txt,
+} from '@/components/ui';
 import { countOf, formatDay, formatTimeOfDay } from '@/domain/format';
 import type { SessionWithSets } from '@/domain/records';
 import { toggleAll } from '@/domain/roster/groups';
+import { FilterPill } from '@/screens/history/FilterPill';
 import { lazyRows } from '@/state/review/historyRows';
 import { headingOf } from '@/state/review/sessionHeading';
 import { useLogbook } from '@/state/useLogbook';
+import { SPACE } from '@/theme';
 
 const PAGE_SIZE = 20;
 
@@ -44,29 +56,36 @@ export function SessionsField(props: SessionsFieldProps): ReactElement {
   );
 }
 
-function SessionTicks({ athleteId, chosen, onChange }: SessionsFieldProps): ReactElement {
+function SessionTicks({ athleteId: firstId, chosen, onChange }: SessionsFieldProps): ReactElement {
+  const [athleteId, setAthleteId] = useState(firstId);
+  const athlete = useLogbook(({ athletes }) => (athleteId ? athletes.get(athleteId) : null));
   const [wanted, setWanted] = useState(PAGE_SIZE);
   const firstRows = useLogbook((logbook) => lazyRows(logbook.sessions.scan({ athleteId })));
   const rows = firstRows(wanted);
   return (
-    <FlatList
-      data={rows}
-      extraData={chosen}
-      keyExtractor={({ entry }) => entry.session.id}
-      windowSize={5}
-      contentContainerStyle={LIST_CONTENT}
-      onEndReached={() => setWanted(rows.length + PAGE_SIZE)}
-      ListEmptyComponent={<Txt colour="muted">This athlete has no sessions yet.</Txt>}
-      renderItem={({ item: { entry, opensDay } }) => (
-        <Section label={opensDay ? formatDay(entry.session.startedAt) : undefined}>
-          <SessionTick
-            entry={entry}
-            on={chosen.includes(entry.session.id)}
-            onChange={() => onChange(toggleAll(chosen, [entry.session.id]))}
-          />
-        </Section>
-      )}
-    />
+    <>
+      <Row style={styles.filter}>
+        <FilterPill of="athletes" chosen={athlete} onChange={setAthleteId} />
+      </Row>
+      <FlatList
+        data={rows}
+        extraData={chosen}
+        keyExtractor={({ entry }) => entry.session.id}
+        windowSize={5}
+        contentContainerStyle={styles.list}
+        onEndReached={() => setWanted(rows.length + PAGE_SIZE)}
+        ListEmptyComponent={<Txt colour="muted">This athlete has no sessions yet.</Txt>}
+        renderItem={({ item: { entry, opensDay } }) => (
+          <Section label={opensDay ? formatDay(entry.session.startedAt) : undefined}>
+            <SessionTick
+              entry={entry}
+              on={chosen.includes(entry.session.id)}
+              onChange={() => onChange(toggleAll(chosen, [entry.session.id]))}
+            />
+          </Section>
+        )}
+      />
+    </>
   );
 }
 
@@ -83,10 +102,18 @@ function SessionTick({ entry: { session, sets }, ...tick }: SessionTickProps): R
     'rep',
   );
   return (
-    <TickRow
-      title={athleteName}
-      detail={`${formatTimeOfDay(session.startedAt)} · ${exerciseName} · ${reps}`}
-      {...tick}
-    />
+    <Panel style={styles.card}>
+      <TickRow
+        title={athleteName}
+        detail={`${formatTimeOfDay(session.startedAt)} · ${exerciseName} · ${reps}`}
+        {...tick}
+      />
+    </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.s },
+  list: { ...LIST_CONTENT, gap: SPACE.s },
+  card: { paddingVertical: 0 },
+});

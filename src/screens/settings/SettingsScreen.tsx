@@ -10,9 +10,12 @@ import { HandsFreeSettings } from './HandsFreeSettings';
 import { SecondsRow } from './SecondsRow';
 import { SoundSettings } from './SoundSettings';
 import { ItemRow, Page, RowGroup, Segmented } from '@/components/ui';
+import { countOf } from '@/domain/format';
 import { LIMITS } from '@/domain/records';
 import { AccountSection } from '@/screens/account/AccountSection';
 import { EncoderPill } from '@/screens/device/EncoderPill';
+import { PHASES } from '@/screens/device/linkWords';
+import { useLink } from '@/state/link/useLink';
 import { useServices } from '@/state/services';
 import { useLogbook } from '@/state/useLogbook';
 import { useSettings } from '@/state/useSettings';
@@ -25,6 +28,7 @@ const UNITS = [
 export function SettingsScreen(): ReactElement {
   const { logbook, phone } = useServices();
   const { defaultRestSec, massUnit } = useSettings();
+  const { phase } = useLink();
   const exerciseCount = useLogbook(
     ({ exercises }) => exercises.list().filter(({ retired }) => !retired).length,
   );
@@ -32,11 +36,16 @@ export function SettingsScreen(): ReactElement {
   return (
     <Page tab title="Settings" actions={<EncoderPill />}>
       <RowGroup label="Training">
-        <ItemRow icon={Bluetooth} title="Encoder" onPress={() => router.push('/device')} />
+        <ItemRow
+          icon={Bluetooth}
+          title="Encoder"
+          detail={PHASES[phase].name}
+          onPress={() => router.push('/device')}
+        />
         <ItemRow
           icon={Dumbbell}
           title="Exercises"
-          value={exerciseCount ? String(exerciseCount) : 'None yet'}
+          detail={exerciseCount ? countOf(exerciseCount, 'exercise') : 'None yet'}
           onPress={() => router.push('/exercises')}
         />
         <SecondsRow
@@ -66,7 +75,7 @@ export function SettingsScreen(): ReactElement {
       <AccountSection />
       <RowGroup label="App">
         <ItemRow icon={FileSpreadsheet} title="Export CSV" onPress={() => router.push('/export')} />
-        <ItemRow icon={Info} title="About Tautline" value={`Version ${phone.appVersion}`} />
+        <ItemRow icon={Info} title="About Tautline" detail={`Version ${phone.appVersion}`} />
       </RowGroup>
     </Page>
   );

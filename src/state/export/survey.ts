@@ -4,6 +4,8 @@ import { instantsOf, type DayRange } from '@/domain/dayRange';
 import { countOf } from '@/domain/format';
 import type { Session, SessionWithSets } from '@/domain/records';
 
+const USUAL = { secondsInRep: 3, bytesInRow: 220 };
+
 export interface RangeScope {
   athleteId?: string;
   exerciseId?: string;
@@ -18,6 +20,8 @@ export interface Survey {
   setCount: number;
   /** Without discarded ones. */
   repCount: number;
+  /** A rough figure for the size of a raw export. */
+  rawBytes: number;
   /** The one athlete's name, or how many there are. */
   who: string;
 }
@@ -40,11 +44,15 @@ export async function surveyScope(
   const athleteIds = new Set<string>();
   let setCount = 0;
   let repCount = 0;
+  let rawBytes = 0;
   for (const { session, sets } of sessionsIn(logbook, scope)) {
     sessions.push({ id: session.id, startedAt: session.startedAt });
     athleteIds.add(session.athleteId);
     setCount += sets.length;
-    for (const set of sets) repCount += set.repCount;
+    for (const set of sets) {
+      repCount += set.repCount;
+      rawBytes += set.repCount * set.sampleRateHz * USUAL.secondsInRep * USUAL.bytesInRow;
+    }
     await pace();
   }
   // A scan comes newest first, and may be too long to sort without a pause.
@@ -53,5 +61,11 @@ export async function surveyScope(
 
   const [firstId = ''] = athleteIds;
   const alone = athleteIds.size === 1 ? logbook.athletes.get(firstId) : null;
-  return { sessions, setCount, repCount, who: alone?.name ?? countOf(athleteIds.size, 'athlete') };
+  return {
+    sessions,
+    setCount,
+    repCount,
+    rawBytes,
+    who: alone?.name ?? countOf(athleteIds.size, 'athlete'),
+  };
 }

@@ -4,7 +4,6 @@ import { rederive, renumber, repsOf, setsOf } from './figures';
 import { afterSetLeft, movesOf, setMoves } from './placing';
 import { datedId, dayOf, monthOf } from './store/layout';
 import type { Store } from './store/store';
-import { decodeTrace } from './store/traceCodec';
 import { LIMITS, type LiftSet, type Session } from '@/domain/records';
 
 type Lifter = Pick<Session, 'athleteId' | 'exerciseId'>;
@@ -108,16 +107,10 @@ export function createSets(store: Store): Logbook['sets'] {
 }
 
 export function createReps(store: Store): Logbook['reps'] {
-  const { records, disk, samples, faults } = store;
+  const { records, disk, samples } = store;
   return {
     get: (id) => records.live('reps', id),
-    trace(id) {
-      const coded = records.live('reps', id) && samples.get(id);
-      if (!coded) return null;
-      const trace = decodeTrace(coded);
-      if (!trace) faults.report(new Error(`Could not read the samples of ${id}.`), 'storage');
-      return trace;
-    },
+    trace: (id) => records.live('reps', id) && samples.trace(id),
     choose: (id, userChoice) =>
       disk.transact(() => {
         const rep = records.live('reps', id);

@@ -1,6 +1,6 @@
-import { isRoster } from './store/kinds';
+import { NEVER_SYNCED, type Entry } from './store/entry';
+import { isRoster, type Ref } from './store/kinds';
 import { SHELF } from './store/layout';
-import type { Entry } from './store/records';
 import type { Store } from './store/store';
 import type { Kind, RecordOf } from '@/domain/records';
 
@@ -27,19 +27,21 @@ export function alters<T extends object>(record: T, change: Partial<T>): boolean
   );
 }
 
+export function markUnsent(store: Store, ref: Ref): void {
+  if (ownerOf(store)) store.unsent.mark(ref);
+}
+
 /** Stores a change made on this phone, for sync to send. */
 export function putLocal<K extends Kind>(store: Store, kind: K, entry: Entry<K>): void {
   store.put(kind, entry);
-  if (ownerOf(store)) store.unsent.mark({ kind, id: entry.record.id });
+  markUnsent(store, { kind, id: entry.record.id });
 }
 
 /** Stores a new record, or a new version of one. */
 export function save<K extends Kind>(store: Store, kind: K, content: Unstamped<K>): RecordOf[K] {
   const before = store.records.entry(kind, content.id);
   const record = { ...content, updatedAt: stampOver(store, before), deleted: false } as RecordOf[K];
-  store.disk.transact(() =>
-    putLocal(store, kind, { moves: 0, revision: 0, sampleBytes: 0, ...before, record }),
-  );
+  store.disk.transact(() => putLocal(store, kind, { ...NEVER_SYNCED, ...before, record }));
   return record;
 }
 
@@ -86,7 +88,16 @@ export function bringBack(store: Store, kind: Kind, entry: Entry): void {
   const { record } = entry;
   const updatedAt = isRoster(kind) ? justAfter(record.updatedAt) : record.updatedAt;
   const retired = 'retired' in record && { retired: true };
-  putLocal(store, kind, { ...entry, record: { ...record, ...retired, deleted: false, updatedAt } });
+  // The phone that was recording it may have purged it, and then would never finish it.
+  const stranded = 'state' in record && !store.unfinished.has(record.id);
+  const finished = stranded && {
+    state: 'finished' as const,
+    endedAt: record.endedAt ?? record.startedAt,
+  };
+  putLocal(store, kind, {
+    ...entry,
+    record: { ...record, ...retired, ...finished, deleted: false, updatedAt },
+  });
 }
 
 /** Repetitions that another phone has moved, while their set's new place has yet to arrive. */

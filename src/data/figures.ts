@@ -12,6 +12,10 @@ export function setsOf({ records }: Store, sessionId: string): LiftSet[] {
     .sort((a, b) => compare(a.startedAt, b.startedAt) || compare(a.id, b.id));
 }
 
+export function shownSetsOf(store: Store, sessionId: string): LiftSet[] {
+  return setsOf(store, sessionId).filter(({ id }) => !store.records.entry('sets', id)?.hollow);
+}
+
 export function repsOf({ records }: Store, setId: string): Repetition[] {
   return records
     .liveChildren('reps', setId)
@@ -22,17 +26,23 @@ export function repsOf({ records }: Store, setId: string): Repetition[] {
 
 /** Brings the figures of a set and of its repetitions in line with their facts. */
 export function rederive(store: Store, setId: string, write = amend): void {
-  const set = store.records.live('sets', setId);
-  const session = set && store.records.entry('sessions', set.sessionId)?.record;
-  if (!set || !session) return;
-  const derived = deriveSet(set, repsOf(store, setId), session.lossLimitPct);
-  if (derived.reps.length === 0) return;
+  const entry = store.records.entry('sets', setId);
+  if (!entry || entry.record.deleted) return;
+  const reps = repsOf(store, setId);
+  const hollow = reps.length === 0 || undefined;
+  if (entry.hollow !== hollow) {
+    store.put('sets', { ...entry, hollow });
+    renumber(store, entry.record.sessionId, write);
+  }
+  const session = store.records.entry('sessions', entry.record.sessionId)?.record;
+  if (hollow || !session) return;
+  const derived = deriveSet(store.records.live('sets', setId)!, reps, session.lossLimitPct);
   for (const rep of derived.reps) write(store, 'reps', rep.id, rep);
   write(store, 'sets', setId, derived.set);
 }
 
 export function renumber(store: Store, sessionId: string, write = amend): void {
-  setsOf(store, sessionId).forEach(({ id }, place) =>
+  shownSetsOf(store, sessionId).forEach(({ id }, place) =>
     write(store, 'sets', id, { index: place + 1 }),
   );
 }

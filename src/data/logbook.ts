@@ -11,13 +11,16 @@ import { createSync } from './sync/engine';
 export function createLogbook(options: StoreOptions): Logbook {
   const store = createStore(options);
   finishErasing(store);
-  const { changes, disk, values } = store;
+  const { changes, disk, damage } = store;
   return {
     subscribe: changes.subscribe,
     revision: changes.revision,
-    health: () => ({ unsavedWrites: disk.unsavedWrites(), damagedRecords: values.damagedCount() }),
+    health: () => ({
+      unsavedWrites: disk.unsavedWrites(),
+      damagedRecords: damage.newTo('user').length,
+    }),
     retryUnsaved: disk.retry,
-    acknowledgeDamage: values.acknowledgeDamage,
+    acknowledgeDamage: () => damage.seenBy('user'),
     ...createPreferences(store),
     athletes: createAthletes(store),
     exercises: createExercises(store),

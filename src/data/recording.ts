@@ -1,5 +1,5 @@
 import type { Logbook, SessionFacts } from './api';
-import { alters, amend, bringBack, save } from './edits';
+import { alters, amend, bringBack, markUnsent, save } from './edits';
 import { rederive, renumber, repsOf } from './figures';
 import { afterSetLeft, clearIfEmpty, movesOf, setMoves } from './placing';
 import { datedId, dayOfTime } from './store/layout';
@@ -18,9 +18,11 @@ function keepAlive(store: Store, kind: 'athletes' | 'exercises', id: string): vo
 function saveSession(store: Store, session: SessionFacts): void {
   keepAlive(store, 'athletes', session.athleteId);
   keepAlive(store, 'exercises', session.exerciseId);
-  if (store.records.live('sessions', session.id)) return;
-  save(store, 'sessions', { ...session, endedAt: null, notes: '', state: 'active' });
+  const entry = store.records.entry('sessions', session.id);
+  if (entry && !entry.record.deleted) return;
   store.unfinished.mark(session.id, true);
+  if (entry) bringBack(store, 'sessions', entry);
+  else save(store, 'sessions', { ...session, endedAt: null, notes: '', state: 'active' });
 }
 
 function saveSet(
@@ -63,7 +65,9 @@ export function createRecording(store: Store): Logbook['recording'] {
         saveSession(store, session);
         saveSet(store, set, reps, session.lossLimitPct);
         traces.forEach((trace, repId) => {
-          if (records.live('reps', repId)) samples.set(repId, encodeTrace(trace));
+          if (!records.live('reps', repId)) return;
+          samples.set(repId, encodeTrace(trace));
+          markUnsent(store, { kind: 'reps', id: repId });
         });
         return { set: records.live('sets', set.id)!, reps: repsOf(store, set.id) };
       }),

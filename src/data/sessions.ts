@@ -1,6 +1,6 @@
 import type { Logbook } from './api';
 import { edit, removeSession } from './edits';
-import { setsOf } from './figures';
+import { shownSetsOf } from './figures';
 import type { Store } from './store/store';
 import type { Session, SessionWithSets } from '@/domain/records';
 
@@ -11,7 +11,7 @@ export function createSessions(store: Store): Logbook['sessions'] {
   function whole(session: Session | null): SessionWithSets | null {
     if (!session || !records.live('athletes', session.athleteId)) return null;
     if (!records.live('exercises', session.exerciseId)) return null;
-    const sets = setsOf(store, session.id);
+    const sets = shownSetsOf(store, session.id);
     return sets.length > 0 ? { session, sets } : null;
   }
 

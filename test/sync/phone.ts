@@ -48,9 +48,10 @@ export class Phone {
   }
 
   /** Whatever was not stored is lost, and a run under way never goes on. */
-  relaunch() {
+  relaunch({ diskFull = false } = {}) {
     this.waitingCall = null;
     this.storage = createMemoryStorage(this.storage.files);
+    this.storage.setDiskFull(diskFull);
     this.faults = [];
     this.logbook = this.launch();
   }

@@ -19,7 +19,7 @@ export interface Calendar {
 /** For each exercise, the months in which it was trained. */
 const monthsSchema = z.record(z.string(), z.array(z.string()));
 type Months = z.infer<typeof monthsSchema>;
-const timeSchema = z.string();
+const timeSchema = z.iso.datetime();
 
 const monthsKey = (athleteId = 'everyone'): string => `months/${athleteId}`;
 const lastKey = (athleteId: string): string => `last/${athleteId}`;
@@ -28,8 +28,6 @@ const newestFirst = (a: Session, b: Session): number =>
   a.startedAt + a.id < b.startedAt + b.id ? 1 : -1;
 
 export function createCalendar(disk: Disk, values: Values, records: Records): Calendar {
-  const isStored = (key: string): boolean => disk.text(SHELF.roster, key) !== undefined;
-
   function* inMonth(month: string, filter: SessionFilter): Generator<Session, void> {
     const { athleteId, exerciseId, from, to } = filter;
     const parentId = athleteId ?? exerciseId;
@@ -60,18 +58,15 @@ export function createCalendar(disk: Disk, values: Values, records: Records): Ca
     return rebuilt;
   }
 
-  function monthsOf(athleteId?: string): Months {
-    const key = monthsKey(athleteId);
-    return (
-      values.read(SHELF.roster, key, monthsSchema) ??
-      (isStored(key) ? rebuildMonths(athleteId) : {})
-    );
-  }
+  const monthsOf = (athleteId?: string): Months =>
+    values.read(SHELF.roster, monthsKey(athleteId), monthsSchema, () => rebuildMonths(athleteId)) ??
+    {};
 
   function* sessions(filter: SessionFilter): Generator<Session, void> {
     const { athleteId, exerciseId, from, to } = filter;
-    const trained = monthsOf(athleteId);
-    const months = exerciseId ? (trained[exerciseId] ?? []) : Object.values(trained).flat();
+    const months = Object.entries(monthsOf(athleteId)).flatMap(([id, trained]) =>
+      !exerciseId || id === exerciseId ? trained : [],
+    );
     for (const month of descending(months)) {
       if (from && month < monthOf(dayOfTime(from))) return;
       if (!to || month <= monthOf(dayOfTime(to))) yield* inMonth(month, filter);
@@ -81,12 +76,8 @@ export function createCalendar(disk: Disk, values: Values, records: Records): Ca
   const findLast = (athleteId: string): string | null =>
     sessions({ athleteId }).next().value?.startedAt ?? null;
 
-  function lastSessionAt(athleteId: string): string | null {
-    const key = lastKey(athleteId);
-    return (
-      values.read(SHELF.roster, key, timeSchema) ?? (isStored(key) ? findLast(athleteId) : null)
-    );
-  }
+  const lastSessionAt = (athleteId: string): string | null =>
+    values.read(SHELF.roster, lastKey(athleteId), timeSchema, () => findLast(athleteId));
 
   return {
     sessions,
@@ -96,11 +87,14 @@ export function createCalendar(disk: Disk, values: Values, records: Records): Ca
       const month = monthOf(id);
       const appeared = records.live('sessions', id) !== null;
       for (const athleteId of [owner, undefined]) {
-        const { [exerciseId]: before = [], ...next } = monthsOf(athleteId);
+        const next = { ...monthsOf(athleteId) };
+        const before = next[exerciseId] ?? [];
         const trained = appeared || !inMonth(month, { athleteId, exerciseId }).next().done;
-        if (trained === before.includes(month)) continue;
-        const after = trained ? [...before, month] : before.filter((other) => other !== month);
+        const after = trained
+          ? descending([...before, month])
+          : before.filter((other) => other !== month);
         if (after.length > 0) next[exerciseId] = after;
+        else delete next[exerciseId];
         values.write(SHELF.roster, monthsKey(athleteId), Object.keys(next).length ? next : null);
       }
       if (startedAt >= (lastSessionAt(owner) ?? '')) {

@@ -1,5 +1,9 @@
+import { fromByteArray } from 'base64-js';
+import type { Damage } from './damage';
 import type { Disk } from './disk';
 import { dayShelf } from './layout';
+import { decodeTrace } from './traceCodec';
+import type { Trace } from '@/domain/records';
 
 const PREFIX = 'samples/';
 
@@ -7,13 +11,23 @@ const PREFIX = 'samples/';
 export interface Samples {
   get(repId: string): Uint8Array | undefined;
   set(repId: string, coded: Uint8Array | null): void;
+  trace(repId: string): Trace | null;
   repIds(shelf: string): string[];
 }
 
-export function createSamples(disk: Disk): Samples {
+export function createSamples(disk: Disk, damage: Damage): Samples {
+  const get: Samples['get'] = (repId) => disk.bytes(dayShelf(repId), PREFIX + repId);
   return {
-    get: (repId) => disk.bytes(dayShelf(repId), PREFIX + repId),
+    get,
     set: (repId, coded) => disk.write(dayShelf(repId), PREFIX + repId, coded),
+    trace(repId) {
+      const coded = get(repId);
+      if (!coded) return null;
+      const trace = decodeTrace(coded);
+      if (!trace)
+        damage.setAside(dayShelf(repId), PREFIX + repId, fromByteArray(coded), 'no trace');
+      return trace;
+    },
     repIds: (shelf) => disk.keys(shelf, PREFIX),
   };
 }

@@ -1,9 +1,11 @@
 import { createCalendar, type Calendar } from './calendar';
 import { createChanges, type Changes } from './changes';
+import { createDamage, type Damage } from './damage';
 import { createDigests, type Digests } from './digests';
 import { createDisk, type Disk } from './disk';
+import type { Entry } from './entry';
 import { isRoster, type Ref } from './kinds';
-import { createRecords, type Entry, type Records } from './records';
+import { createRecords, type Records } from './records';
 import { createSamples, type Samples } from './samples';
 import { createShelves } from './shelves';
 import { createUnfinished, type Unfinished } from './unfinished';
@@ -25,8 +27,9 @@ export interface StoreOptions {
 export interface Store extends Required<Omit<StoreOptions, 'storage'>> {
   changes: Changes;
   disk: Disk;
+  damage: Damage;
   values: Values;
-  records: Omit<Records, 'put' | 'purge'>;
+  records: Omit<Records, 'put'>;
   calendar: Calendar;
   samples: Samples;
   digests: Digests;
@@ -49,10 +52,11 @@ export function createStore({ storage, randomId, faults, now = Date.now }: Store
   const changes = createChanges();
   const shelves = createShelves(storage);
   const disk = createDisk(shelves, faults, changes.announce);
-  const values = createValues(shelves, disk, faults, changes);
+  const damage = createDamage(disk, faults, changes);
+  const values = createValues(shelves, disk, damage);
   const records = createRecords(disk, values);
   const calendar = createCalendar(disk, values, records);
-  const samples = createSamples(disk);
+  const samples = createSamples(disk, damage);
   const digests = createDigests(disk, changes);
   const unfinished = createUnfinished(disk);
   const unsent = createWorklist(disk, 'unsent');
@@ -80,13 +84,13 @@ export function createStore({ storage, randomId, faults, now = Date.now }: Store
 
   return {
     ...{ randomId, faults, now, changes, disk, values, records, calendar, samples, digests },
-    ...{ unfinished, unsent, unsettled, refused, lastSeen },
+    ...{ damage, unfinished, unsent, unsettled, refused, lastSeen },
     put: (kind, entry) =>
-      withIndexes({ kind, id: entry.record.id }, () => records.put(kind, entry)),
+      withIndexes({ kind, id: entry.record.id }, () => records.put(kind, entry.record.id, entry)),
     purge(ref) {
       const entry = records.entry(ref.kind, ref.id);
       if (entry && isRoster(ref.kind)) lastSeen.set(ref.id, entry);
-      withIndexes(ref, () => records.purge(ref.kind, ref.id));
+      withIndexes(ref, () => records.put(ref.kind, ref.id, null));
       if (ref.kind === 'reps') samples.set(ref.id, null);
       if (ref.kind === 'sessions') unfinished.mark(ref.id, false);
       for (const list of [unsent, unsettled, refused]) list.mark(ref, false);

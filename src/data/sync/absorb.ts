@@ -1,8 +1,8 @@
 import { alters, type amend } from '../edits';
 import { rederive, renumber } from '../figures';
+import type { Entry } from '../store/entry';
 import { parentsOf, type Ref } from '../store/kinds';
 import { SHELF } from '../store/layout';
-import type { Entry } from '../store/records';
 import type { Store } from '../store/store';
 import { readDocument, type Remote } from './documents';
 import { merge } from './merge';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import type { Entry } from '../store/entry';
 import { isRoster, parentsOf } from '../store/kinds';
 import { dayOf, dayOfTime, isDatedId } from '../store/layout';
-import type { Entry } from '../store/records';
 import { athleteSchema, RECORD_SCHEMAS, type Kind, type RecordOf } from '@/domain/records';
 import {
   CLOUD_FORMAT,

@@ -4,6 +4,7 @@ import type { Store } from '../store/store';
 import { countUnreadable } from './absorb';
 import type { Sync, SyncProblems } from './api';
 import type { CloudJob } from './job';
+import { mend } from './mend';
 import { adopt, forgetAccount, heldByAnother } from './ownership';
 import { pull } from './pull';
 import { pushRecords } from './push';
@@ -20,6 +21,7 @@ async function begin(job: CloudJob): Promise<void> {
     throw new Error('The phone holds another account’s records.');
   if ((ownerOf(store) ?? cloud.uid) !== cloud.uid) await erasePhone(store, pace);
   await adopt(job, cloud.uid);
+  await mend(job);
 }
 
 async function pullOnly(job: CloudJob): Promise<void> {

@@ -1,6 +1,6 @@
 import { alters } from '../edits';
+import type { Entry } from '../store/entry';
 import { isRoster } from '../store/kinds';
-import type { Entry } from '../store/records';
 import type { Remote } from './documents';
 import type { Kind, LiftSet, RecordOf } from '@/domain/records';
 

@@ -1,6 +1,6 @@
 import { alters } from '../edits';
+import type { Entry } from '../store/entry';
 import { CHILDREN_FIRST, type Ref } from '../store/kinds';
-import type { Entry } from '../store/records';
 import type { Store } from '../store/store';
 import { nextDocument } from './documents';
 import { chunkWrites, samplesToSend } from './rawSamples';

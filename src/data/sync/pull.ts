@@ -5,6 +5,8 @@ import { inSlices, type CloudJob } from './job';
 import { CLOUD_FORMAT } from '@/ports/cloud';
 
 const PAGE = 250;
+/** On a full disk, what is pulled waits in memory. */
+const MOST_UNSAVED_WRITES = 20_000;
 
 /**
  * Parents are pulled first and pushed last. So after a whole pull, whatever another phone did to a
@@ -17,6 +19,8 @@ export async function pull(job: CloudJob): Promise<void> {
     const cursorKey = `cursor/${CLOUD_FORMAT}/${kind}`;
     for (let more = true; more;) {
       await pace();
+      if (store.disk.unsavedWrites() > MOST_UNSAVED_WRITES)
+        throw new Error('The phone’s storage is full.');
       const page = await cloud.changes(kind, store.disk.text(SHELF.sync, cursorKey) ?? null, PAGE);
       await inSlices(job, page.documents, (slice) => absorb(store, kind, slice));
       if (page.cursor) store.disk.write(SHELF.sync, cursorKey, page.cursor);

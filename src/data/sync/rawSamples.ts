@@ -1,3 +1,4 @@
+import { ownerOf } from '../edits';
 import { settingsOf } from '../preferences';
 import type { Ref } from '../store/kinds';
 import { dayShelf, SHELF } from '../store/layout';
@@ -58,7 +59,7 @@ export async function listEarlierSamples(job: Job): Promise<void> {
 export function samplesPlace(store: Store, repId: string): ReturnType<Sync['samplesPlace']> {
   if (!store.records.live('reps', repId)) return 'nowhere';
   const here = store.samples.get(repId)?.length ?? 0;
-  if (bytesInCloud(store, repId) > here) return 'cloud';
+  if (ownerOf(store) && bytesInCloud(store, repId) > here) return 'cloud';
   return here > 0 ? 'phone' : 'nowhere';
 }
 

@@ -17,8 +17,8 @@ export const CLOUD_FORMAT = 1;
 export const CHUNK_BYTES = 250_000;
 /** Of samples, for one repetition and for one commit. */
 export const MOST_SAMPLE_BYTES = 10 * CHUNK_BYTES;
-/** In one commit, chunks included. */
-export const MOST_WRITES = 400;
+/** In one commit, chunks included. The SDK encodes a commit in one go, which must not delay a cue. */
+export const MOST_WRITES = 50;
 
 export interface CloudStamp {
   format: number;

@@ -2,7 +2,7 @@ import { contentsOf } from './consistency';
 import { Phone } from './phone';
 import { addSession, trainedPhone, twoPhones } from './trainedPhone';
 
-/** 600 repetitions: more than one commit, and more than one page of a commit. */
+/** 600 repetitions: many commits, and pages that end in the middle of one. */
 const LONG_DAY = {
   sessions: [
     {

@@ -4,7 +4,7 @@ import { absorb } from './absorb';
 import { inSlices, type CloudJob } from './job';
 import { CLOUD_FORMAT } from '@/ports/cloud';
 
-const PAGE = 250;
+const PAGE = 100;
 /** On a full disk, what is pulled waits in memory. */
 const MOST_UNSAVED_WRITES = 20_000;
 

@@ -5,7 +5,7 @@ import { retryWrites } from '../retryWrites';
 test('a write that the disk refused is saved by itself once there is room', () => {
   jest.useFakeTimers();
   const storage = createMemoryStorage();
-  const logbook = createMemoryLogbook({ storage });
+  const logbook = createMemoryLogbook({ storage, faults: { report: () => {} } });
   retryWrites(logbook, { onForeground: () => () => {} });
 
   storage.setDiskFull(true);

@@ -1,9 +1,10 @@
 import { PLATE_STEP } from '@/domain/units';
 import type { Draw } from '../lifts';
-import { EXERCISES, type Lift, type SampleAthlete } from './squad';
+import type { SeedPlan } from '../storage/seed';
+import { EXERCISES, type LiftKey, type SampleAthlete } from './squad';
 
 export const WEEKS = 12;
-export const LOSS_LIMIT_PCT = 20;
+const LOSS_LIMIT_PCT = 20;
 
 /** A set: its share of the maximum, and the most repetitions that it may have. */
 type Prescription = [share: number, reps: number];
@@ -19,7 +20,7 @@ const TESTING_DAY: Prescription[] = [
 ];
 
 function trainingDay(week: number): Prescription[] {
-  const share = 0.72 + 0.03 * (week % 4);
+  const share = 0.73 + 0.03 * (week % 4);
   return [
     [0.4, 2],
     [0.55, 2],
@@ -29,19 +30,15 @@ function trainingDay(week: number): Prescription[] {
   ];
 }
 
-export interface PlannedSet {
-  loadKg: number;
-  /** The true mean propulsive velocity of each repetition. */
-  velocitiesMs: number[];
-}
+type PlannedSession = NonNullable<SeedPlan['sessions']>[number];
 
 /** What an athlete lifts in one week's session: strength grows, form varies, and sets tire. */
 export function planSession(
   athlete: SampleAthlete,
-  lift: Lift,
+  lift: LiftKey,
   week: number,
   draw: Draw,
-): { testing: boolean; sets: PlannedSet[] } {
+): PlannedSession {
   const { draft, velocitySpanMs } = EXERCISES[lift];
   const firstKg = athlete.maximaKg[lift];
   const maximumKg = firstKg * (1 + athlete.gain * (week / (WEEKS - 1)) ** 0.85);
@@ -52,13 +49,21 @@ export function planSession(
   const sets = (testing ? TESTING_DAY : trainingDay(week)).map(([share, reps]) => {
     // Warm-up loads stay the same all season, as they do in a gym.
     const wantedKg = share * (share < 0.6 ? firstKg : maximumKg);
+    // Where the body is lifted too, the lightest set is the body alone.
     const addedKg = draft.includeBodyMass ? (wantedKg - 0.4 * firstKg) * 1.7 : wantedKg;
     const loadKg = Math.round(addedKg / PLATE_STEP.kg) * PLATE_STEP.kg;
     const reserve = (maximumKg - loadKg) / (maximumKg + carriedKg);
     const freshMs = draft.mvtMs + velocitySpanMs * reserve + formMs + draw(-0.016, 0.016);
-    return { loadKg, velocitiesMs: tire(freshMs, reps, draw) };
+    return { loadKg, mpvs: tire(freshMs, reps, draw) };
   });
-  return { testing, sets };
+  const notes = testing ? 'Testing day: five rising loads, then a back-off set.' : '';
+  return {
+    athlete: athlete.draft.name,
+    exercise: draft.name,
+    lossLimitPct: LOSS_LIMIT_PCT,
+    notes,
+    sets,
+  };
 }
 
 /** Each repetition is a little slower, until the set is done or reaches the loss limit. */

@@ -1,6 +1,6 @@
 import type { AthleteDraft, ExerciseDraft } from '@/data/api';
 
-export interface SampleExercise {
+interface SampleExercise {
   draft: ExerciseDraft;
   /** Its last session was this many days ago, and the others whole weeks before that. */
   daysAgo: number;
@@ -34,13 +34,13 @@ export const EXERCISES = {
   },
 } satisfies Record<string, SampleExercise>;
 
-export type Lift = keyof typeof EXERCISES;
+export type LiftKey = keyof typeof EXERCISES;
 
 export interface SampleAthlete {
   draft: AthleteDraft;
   startHour: number;
   /** The true one-repetition maxima in the first week. */
-  maximaKg: Record<Lift, number>;
+  maximaKg: Record<LiftKey, number>;
   /** The share by which they grow over the twelve weeks. */
   gain: number;
 }
@@ -52,7 +52,7 @@ function athlete(
   group: keyof typeof START_HOUR,
   bodyMassKg: number | null,
   birthYear: number,
-  maximaKg: Record<Lift, number>,
+  maximaKg: Record<LiftKey, number>,
   gain: number,
 ): SampleAthlete {
   const draft = { name: `Sample ${animal}`, bodyMassKg, birthYear, notes: '', groups: [group] };

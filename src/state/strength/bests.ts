@@ -1,7 +1,9 @@
+import { z } from 'zod';
 import type { Subject } from './subject';
 import type { Logbook } from '@/data/api';
-import type { LiftSet } from '@/domain/records';
+import type { LiftSet, Session } from '@/domain/records';
 import {
+  bestsSchema,
   brokenRecord,
   NO_BESTS,
   withSets,
@@ -9,14 +11,42 @@ import {
   type RecordKind,
 } from '@/domain/strength/bests';
 
-/** The all-time records, without those of `exceptSessionId`. */
+/** An athlete's digest holds one of these for each exercise with a long history. */
+const keptSchema = z.object({ before: z.string(), headline: z.string(), bests: bestsSchema });
+const digestSchema = z.record(z.string(), z.unknown());
+
+/** The latest sessions stay out of the digest, since correcting one that is in it starts it over. */
+const LEFT_OUT = { least: 4, most: 12 };
+
+/** The all-time records, without those of `exceptSessionId`. Old sessions are read only once. */
 export function readBests(logbook: Logbook, subject: Subject, exceptSessionId?: string): Bests {
-  const exercise = logbook.exercises.get(subject.exerciseId);
-  if (!exercise) return NO_BESTS;
-  const sets = [...logbook.sessions.scan(subject)]
-    .reverse()
-    .flatMap((entry) => (entry.session.id === exceptSessionId ? [] : entry.sets));
-  return withSets(NO_BESTS, sets, exercise.headline);
+  const { athleteId, exerciseId } = subject;
+  const headline = logbook.exercises.get(exerciseId)?.headline;
+  if (!headline) return NO_BESTS;
+  const memo = logbook.sessions.digest(athleteId, digestSchema);
+  const digest = memo.get();
+  const stored = digest?.value[exerciseId]
+    ? keptSchema.safeParse(digest.value[exerciseId]).data
+    : null;
+  const kept = stored?.headline === headline ? stored : null;
+
+  const since = [...logbook.sessions.scan({ ...subject, from: kept?.before })].reverse();
+  const bestsWith = (counts: (session: Session) => boolean): Bests =>
+    withSets(
+      kept?.bests ?? NO_BESTS,
+      since.flatMap(({ session, sets }) => (counts(session) ? sets : [])),
+      headline,
+    );
+
+  if (since.length > LEFT_OUT.most) {
+    const before = since.at(-LEFT_OUT.least)!.session.startedAt;
+    const bests = bestsWith(({ startedAt }) => startedAt < before);
+    memo.set({
+      before: digest && digest.before > before ? digest.before : before,
+      value: { ...digest?.value, [exerciseId]: { before, headline, bests } },
+    });
+  }
+  return bestsWith(({ id }) => id !== exceptSessionId);
 }
 
 /** The record that the set being lifted has broken so far. */

@@ -1,5 +1,7 @@
+import { extent } from 'simple-statistics';
 import type { Repetition, Trace } from './records';
 import { curvesOf, type Curves } from '@/kinematics';
+import { cut } from '@/kinematics/trace';
 
 export interface Signal {
   label: string;
@@ -26,22 +28,20 @@ export const SIGNALS: readonly Signal[] = [
   { label: 'Acceleration', unit: 'm/s²', decimals: 1, curve: 'accelMs2' },
 ];
 
-/** Seconds from the start of the lift. */
-interface Span {
+/** A part of the movement, in seconds from the start of the lift. */
+export interface Phase {
+  name: 'Lowering' | 'Propulsive' | 'Braking';
   fromS: number;
   toS: number;
 }
 
-export interface Phase extends Span {
-  name: 'Lowering' | 'Propulsive' | 'Braking';
-}
-
 export interface RepCurves {
   curves: Curves;
+  /** Those that the curves cover. */
   phases: Phase[];
-  lift: Span;
-  /** The lowering and the lift with a margin. Null when the recording holds little else. */
-  closeUp: Span | null;
+  liftS: number;
+  /** The recording holds enough waiting that the movement is shown close up at first. */
+  hasWaiting: boolean;
 }
 
 export type CurvePoint = { timeS: number; value: number };
@@ -55,46 +55,40 @@ export interface CurvePair {
 }
 
 const MARGIN_S = 0.3;
-/** A recording with less waiting than this around the movement is shown whole. */
-const NOTABLE_WAIT_S = 1.5;
+/** A longer wait would squeeze the lift into a corner of the chart. */
+const LONG_WAIT_S = 2;
 /** A shorter phase would read as 0.00 s. */
 const SHORTEST_PHASE_S = 0.005;
 /** Each gives two points, so a curve has about one for each point of a phone's width. */
 const MOST_STRETCHES = 200;
+/** An axis spans at least this many of the last digit shown, so noise never fills a chart. */
+const LEAST_AXIS_DIGITS = 20;
 
-/** A repetition's curves, from the code that gave its figures. Null with too few samples to draw. */
-export function repCurves(rep: Repetition, trace: Trace): RepCurves | null {
-  if (trace.tMs.length < 2) return null;
-  const curves = curvesOf(trace, rep);
-  const { timeS } = curves;
-  if (timeS.length < 2) return null;
-
-  const { lowering, propulsiveDurationS, durationS } = rep;
+function phasesOf({ lowering, propulsiveDurationS, durationS }: Repetition): Phase[] {
   const loweredS = -(lowering?.pauseS ?? 0);
-  const beganS = loweredS - (lowering?.durationS ?? 0);
   const parts: Phase[] = [
-    { name: 'Lowering', fromS: beganS, toS: loweredS },
+    { name: 'Lowering', fromS: loweredS - (lowering?.durationS ?? 0), toS: loweredS },
     { name: 'Propulsive', fromS: 0, toS: propulsiveDurationS },
     { name: 'Braking', fromS: propulsiveDurationS, toS: durationS },
   ];
-  const phases = parts.filter(({ fromS, toS }) => toS - fromS >= SHORTEST_PHASE_S);
-  const waitS = timeS[timeS.length - 1]! - timeS[0]! - (durationS - beganS);
-  const closeUp = { fromS: beganS - MARGIN_S, toS: durationS + MARGIN_S };
-  return {
-    curves,
-    phases,
-    lift: { fromS: 0, toS: durationS },
-    closeUp: phases.length > 0 && waitS > NOTABLE_WAIT_S ? closeUp : null,
-  };
+  return parts.filter(({ fromS, toS }) => toS - fromS >= SHORTEST_PHASE_S);
 }
 
-/** The first place in the span, and the one after its last. */
-function placesIn(timeS: Float64Array, { fromS, toS }: Span): [number, number] {
-  const orEnd = (place: number): number => (place < 0 ? timeS.length : place);
-  return [
-    orEnd(timeS.findIndex((time) => time >= fromS)),
-    orEnd(timeS.findIndex((time) => time > toS)),
-  ];
+/** A repetition's curves, from the code that gave its figures. Null with too few samples to draw. */
+export function repCurves(rep: Repetition, trace: Trace, whole: boolean): RepCurves | null {
+  if (trace.tMs.length < 2) return null;
+  const all = phasesOf(rep);
+  const near = all.filter(({ toS }) => toS >= -LONG_WAIT_S);
+  const fromS = (near[0]?.fromS ?? 0) - MARGIN_S;
+  const closeUp = { startMs: rep.startMs + fromS * 1000, endMs: rep.endMs + MARGIN_S * 1000 };
+  const recordedMs = trace.tMs[trace.tMs.length - 1]! - trace.tMs[0]!;
+  const waitS = (recordedMs - (closeUp.endMs - closeUp.startMs)) / 1000;
+  const hasWaiting = near.length > 0 && waitS > LONG_WAIT_S;
+
+  const close = hasWaiting && !whole;
+  const curves = curvesOf(close ? cut(trace, closeUp) : trace, rep);
+  if (curves.timeS.length < 2) return null;
+  return { curves, phases: close ? near : all, liftS: rep.durationS, hasWaiting };
 }
 
 function extremes(values: Float64Array, from: number, to: number): { low: number; high: number } {
@@ -111,19 +105,21 @@ function extremes(values: Float64Array, from: number, to: number): { low: number
  * highest sample, so that no peak is cut.
  */
 export function curvePair(
-  { curves, lift, closeUp }: RepCurves,
+  { curves, liftS }: RepCurves,
   signal: Signal,
-  { movingMassKg, whole }: { movingMassKg: number; whole: boolean },
+  movingMassKg: number,
 ): CurvePair {
   const { timeS } = curves;
   const values = curves[signal.curve];
-  const [from, to] = closeUp && !whole ? placesIn(timeS, closeUp) : [0, timeS.length];
-  const peak = Math.min(extremes(values, ...placesIn(timeS, lift)).high, to - 1);
+  const last = timeS.length - 1;
+  const placeAt = (atS: number): number =>
+    timeS.findIndex((time, place) => time >= atS || place === last);
+  const peak = extremes(values, placeAt(0), placeAt(liftS)).high;
 
-  const kept = new Set([from, peak, to - 1]);
-  const stretch = Math.ceil((to - from) / MOST_STRETCHES);
-  for (let start = from; start < to; start += stretch) {
-    const { low, high } = extremes(values, start, Math.min(start + stretch, to));
+  const kept = new Set([0, peak, last]);
+  const stretch = Math.ceil(timeS.length / MOST_STRETCHES);
+  for (let start = 0; start <= last; start += stretch) {
+    const { low, high } = extremes(values, start, Math.min(start + stretch, timeS.length));
     kept.add(low).add(high);
   }
   const places = [...kept].sort((a, b) => a - b);
@@ -134,6 +130,11 @@ export function curvePair(
       value: curves[curve][place]! * (perKg ? movingMassKg : 1),
     }));
   return { signal: pointsOf(signal), position: pointsOf(POSITION), peakAt: places.indexOf(peak) };
+}
+
+/** The ends of a curve's value axis, which always takes in zero. */
+export function axisRange(points: readonly CurvePoint[], { decimals }: Signal): [number, number] {
+  return extent([0, LEAST_AXIS_DIGITS / 10 ** decimals, ...points.map(({ value }) => value)]);
 }
 
 /** A value with its unit. One that rounds to zero has no minus sign. */

@@ -1,30 +1,35 @@
 import { Line as Rule, Rect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { CartesianChart, Line } from 'victory-native';
 import { CurveCursor } from './CurveCursor';
 import { PHASE_SHADES } from './PhaseLegend';
 import { useChartLook } from './useChartLook';
 import { useCursorGesture } from './useCursorGesture';
-import type { CurvePoint, Phase } from '@/domain/curves';
-import { useColours, type ColourRole } from '@/theme';
+import { axisRange, type CurvePoint, type Phase, type Signal } from '@/domain/curves';
+import { PAGE_WIDTH, useColours, type ColourRole } from '@/theme';
 
 interface CurveChartProps {
   points: CurvePoint[];
+  signal: Signal;
   phases: readonly Phase[];
   ink: ColourRole;
   /** The place of the point under the cursor. Charts that share it move together. */
   cursor: SharedValue<number>;
 }
 
+/** Every curve leaves room for this label, so that their time axes line up. */
+const WIDEST_LABEL = '-0000';
 const Y_KEYS: 'value'[] = ['value'];
 /** Keeps the line's own width inside the plot. */
 const INSET = { top: 4, bottom: 4 };
 
 /** One signal against time, over its shaded phases. */
-export function CurveChart({ points, phases, ink, cursor }: CurveChartProps): ReactElement {
+export function CurveChart({ points, signal, phases, ink, cursor }: CurveChartProps): ReactElement {
   const colours = useColours();
-  const look = useChartLook('-0000');
+  const { width } = useWindowDimensions();
+  const look = useChartLook(WIDEST_LABEL);
   const { gesture, setBounds } = useCursorGesture(points, cursor);
 
   return (
@@ -33,9 +38,10 @@ export function CurveChart({ points, phases, ink, cursor }: CurveChartProps): Re
       xKey="timeS"
       yKeys={Y_KEYS}
       padding={{ ...look.padding, right: 6 }}
+      domain={{ y: axisRange(points, signal) }}
       domainPadding={INSET}
-      xAxis={look.xAxis}
-      yAxis={[look.yAxis]}
+      xAxis={{ ...look.xAxis, tickCount: width < PAGE_WIDTH ? 3 : 7 }}
+      yAxis={[{ ...look.yAxis, tickCount: 3 }]}
       customGestures={gesture}
       gestureHandlerConfig={{ touchAction: 'pan-y' }}
       onChartBoundsChange={setBounds}

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Column, Row, Txt } from '@/components/ui';
@@ -28,8 +29,14 @@ export function CurveReadout({ pair, signal, cursor }: CurveReadoutProps): React
   return (
     <Row gap="xs" testID="cursor">
       {readings.map(({ of, value }) => (
-        <Column key={of.label} accessible grow>
-          <Txt type="strong" colour={of === signal ? 'accent' : 'text'} digits>
+        <Column key={of.label} accessible grow style={of === signal && styles.wider}>
+          <Txt
+            type="strong"
+            colour={of === signal ? 'accent' : 'text'}
+            digits
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {formatReading(value, of)}
           </Txt>
           <Txt type="caption" colour="muted" numberOfLines={1}>
@@ -40,3 +47,7 @@ export function CurveReadout({ pair, signal, cursor }: CurveReadoutProps): React
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  wider: { flex: 1.3 },
+});

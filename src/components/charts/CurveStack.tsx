@@ -47,7 +47,13 @@ export function CurveStack({ pair, signal, phases }: CurveStackProps): ReactElem
         yTitle={`${signal.label} (${signal.unit})`}
         summary={describeSignal({ pair, signal, phases })}
       >
-        <CurveChart points={pair.signal} phases={phases} ink="accent" cursor={cursor} />
+        <CurveChart
+          points={pair.signal}
+          signal={signal}
+          phases={phases}
+          ink="accent"
+          cursor={cursor}
+        />
       </ChartFrame>
       <ChartFrame
         height={130}
@@ -55,7 +61,13 @@ export function CurveStack({ pair, signal, phases }: CurveStackProps): ReactElem
         xTitle="Time from the start of the lift (s)"
         summary={describePosition(pair)}
       >
-        <CurveChart points={pair.position} phases={phases} ink="text" cursor={cursor} />
+        <CurveChart
+          points={pair.position}
+          signal={POSITION}
+          phases={phases}
+          ink="text"
+          cursor={cursor}
+        />
       </ChartFrame>
       <PhaseLegend phases={phases} />
     </>

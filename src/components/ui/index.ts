@@ -2,6 +2,7 @@ export { AccentFill } from './AccentFill';
 export { Blank } from './Blank';
 export { Button } from './Button';
 export { ChoiceList } from './ChoiceList';
+export { ChoiceSheet, type Choice } from './ChoiceSheet';
 export { Field, Labelled, SearchField } from './Field';
 export { FigureGrid } from './FigureGrid';
 export { FigureTiles, type Figure } from './FigureTiles';

@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
-import { Pill } from '@/components/ui';
-import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
+import { ChoiceSheet, Pill } from '@/components/ui';
 import { useLogbook } from '@/state/useLogbook';
 
 const WORDS = {
@@ -17,7 +16,7 @@ interface FilterPillProps {
   onChange: (id: string | undefined) => void;
 }
 
-/** Narrows History to one athlete or one exercise. */
+/** Narrows a list of sessions to one athlete or one exercise. */
 export function FilterPill({ of, chosen, onChange }: FilterPillProps): ReactElement {
   const [open, setOpen] = useState(false);
   const { title, all } = WORDS[of];

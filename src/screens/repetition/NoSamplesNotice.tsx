@@ -16,8 +16,7 @@ const WORDS: Record<TraceAbsence, { title: string; message: string }> = {
   },
   neverSynced: {
     title: 'The samples were never synced',
-    message:
-      'To see the curves here, turn on syncing of raw samples on the phone that recorded them.',
+    message: 'To see the curves here, turn on “Sync raw samples” on the phone that recorded them.',
   },
   unreachable: {
     title: 'The cloud is out of reach',

@@ -17,7 +17,7 @@ export function RepCurvesPanel({ rep, movingMassKg }: RepCurvesPanelProps): Reac
   const { trace, absence, fetchAgain } = useTrace(rep.id);
   if (!trace) return <NoSamplesNotice absence={absence} onRetry={fetchAgain} />;
 
-  const curves = repCurves(rep, trace);
+  const curves = repCurves(rep, trace, whole);
   if (!curves) return <Notice title="No curves" message="Too few samples were recorded." />;
 
   return (
@@ -37,11 +37,11 @@ export function RepCurvesPanel({ rep, movingMassKg }: RepCurvesPanelProps): Reac
       </Column>
       <Panel>
         <CurveStack
-          pair={curvePair(curves, signal, { movingMassKg, whole })}
+          pair={curvePair(curves, signal, movingMassKg)}
           signal={signal}
           phases={curves.phases}
         />
-        {curves.closeUp && (
+        {curves.hasWaiting && (
           <SwitchRow
             title="Whole recording"
             detail="With the waiting before and after"

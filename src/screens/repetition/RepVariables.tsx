@@ -1,7 +1,6 @@
 import { format } from 'date-fns';
 import type { ComponentProps, ReactElement } from 'react';
-import { Panel, Section, Txt } from '@/components/ui';
-import { FigureGrid } from '@/components/ui/FigureGrid';
+import { FigureGrid, Panel, Section, Txt } from '@/components/ui';
 import type { LiftSet, Repetition } from '@/domain/records';
 import { fromKg } from '@/domain/units';
 import { LIFT_VARIABLES, LOWERING_VARIABLES, type Variable } from '@/domain/variables';

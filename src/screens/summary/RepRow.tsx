@@ -3,7 +3,7 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Column, Icon, Tappable, Txt } from '@/components/ui';
+import { Column, Icon, Row, Tappable, Txt } from '@/components/ui';
 import { canRestore, discardReason } from '@/domain/discardReason';
 import { formatLoss, formatVelocity } from '@/domain/format';
 import { repTitle, type ReviewedRep } from '@/domain/setReview';
@@ -28,6 +28,7 @@ export function RepRow({
   const { logbook } = useServices();
   const colours = useColours();
   const { fontScale } = useWindowDimensions();
+  const numberWidth = NUMBER_WIDTH * fontScale;
   const { rep, count, velocityMs } = item;
   const title = repTitle(item);
   const velocity = formatVelocity(velocityMs);
@@ -40,13 +41,13 @@ export function RepRow({
       <Tappable
         aria-label={spoken.filter(Boolean).join(', ')}
         onPress={() => router.push(`/repetition/${rep.id}`)}
-        style={[styles.row, styles.figures]}
+        style={styles.figures}
       >
-        <Txt colour="muted" digits style={{ minWidth: NUMBER_WIDTH * fontScale }}>
-          {count?.number ?? '–'}
-        </Txt>
-        <Column grow>
-          <View style={[styles.bar, { backgroundColor: colours.track }]}>
+        <Row gap="s">
+          <Txt colour="muted" digits style={{ minWidth: numberWidth }}>
+            {count?.number ?? '–'}
+          </Txt>
+          <Column grow style={[styles.bar, { backgroundColor: colours.track }]}>
             <View
               style={[
                 styles.bar,
@@ -55,23 +56,28 @@ export function RepRow({
                 !count && styles.faint,
               ]}
             />
-          </View>
-          {remark ? (
-            <Txt type="caption" colour="muted">
-              {remark}
-            </Txt>
-          ) : null}
-        </Column>
-        <Txt type="strong" colour={count ? 'text' : 'muted'} digits style={!count && styles.struck}>
-          {velocity}
-        </Txt>
-        <Txt
-          colour={level === 'good' ? 'muted' : level}
-          digits
-          style={[styles.loss, { minWidth: LOSS_WIDTH * fontScale }]}
-        >
-          {count && formatLoss(count.lossPct)}
-        </Txt>
+          </Column>
+          <Txt
+            type="strong"
+            colour={count ? 'text' : 'muted'}
+            digits
+            style={!count && styles.struck}
+          >
+            {velocity}
+          </Txt>
+          <Txt
+            colour={level === 'good' ? 'muted' : level}
+            digits
+            style={[styles.loss, { minWidth: LOSS_WIDTH * fontScale }]}
+          >
+            {count && formatLoss(count.lossPct)}
+          </Txt>
+        </Row>
+        {remark ? (
+          <Txt type="caption" colour="muted" style={{ marginLeft: numberWidth + SPACE.s }}>
+            {remark}
+          </Txt>
+        ) : null}
       </Tappable>
       <Tappable
         aria-label={`${count ? 'Discard' : 'Restore'} ${title.toLowerCase()}`}
@@ -91,7 +97,7 @@ export function RepRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  figures: { flex: 1, gap: SPACE.s, paddingVertical: SPACE.xs },
+  figures: { flex: 1, justifyContent: 'center', paddingVertical: SPACE.xs },
   bar: { height: 10, borderRadius: CORNER.round },
   faint: { opacity: 0.3 },
   struck: { textDecorationLine: 'line-through' },

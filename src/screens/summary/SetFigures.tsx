@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FigureGrid } from '@/components/ui/FigureGrid';
+import { FigureGrid } from '@/components/ui';
 import { formatLoss, formatVelocity } from '@/domain/format';
 import { HEADLINES } from '@/domain/headline';
 import type { Exercise, LiftSet } from '@/domain/records';

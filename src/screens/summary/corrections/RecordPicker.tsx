@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { PickerField } from '@/components/ui';
-import { ChoiceSheet, type Choice } from '@/components/ui/ChoiceSheet';
+import { ChoiceSheet, PickerField, type Choice } from '@/components/ui';
 
 interface RecordPickerProps {
   label: string;

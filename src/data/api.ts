@@ -72,7 +72,7 @@ export interface Logbook {
     add(draft: AthleteDraft): Athlete;
     addMany(drafts: readonly AthleteDraft[]): void;
     update(id: string, change: Partial<AthleteDraft & Pick<Athlete, 'archived'>>): void;
-    /** Removes their sessions too. */
+    /** Their sessions go from view at once, and from storage over the next moments. */
     remove(id: string): void;
   };
   exercises: {

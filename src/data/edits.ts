@@ -100,17 +100,13 @@ export function bringBack(store: Store, kind: Kind, entry: Entry): void {
   });
 }
 
-/** Repetitions that another phone has moved, while their set's new place has yet to arrive. */
-export function repsMovedOn({ records }: Store, setId: string): string[] {
-  const { moves } = records.entry('sets', setId)!;
-  const ids = records.liveChildren('reps', setId).map(({ id }) => id);
-  return ids.filter((id) => records.entry('reps', id)!.moves > moves);
-}
-
+/** Covers the set at the place where this phone sees it, though sync may be halfway through a move. */
 export function removeSet(store: Store, id: string): void {
-  const movedOn = repsMovedOn(store, id);
+  const { moves } = store.records.entry('sets', id)!;
   for (const rep of store.records.liveChildren('reps', id)) {
-    if (!movedOn.includes(rep.id)) removeOne(store, 'reps', rep.id);
+    const entry = store.records.entry('reps', rep.id)!;
+    if (entry.moves < moves) store.put('reps', { ...entry, moves });
+    if (entry.moves <= moves || !ownerOf(store)) removeOne(store, 'reps', rep.id);
   }
   removeOne(store, 'sets', id);
 }

@@ -6,11 +6,13 @@ import { createRecording } from './recording';
 import { createAthletes, createExercises } from './roster';
 import { createSessions } from './sessions';
 import { createStore, type StoreOptions } from './store/store';
+import { sweepInBackground } from './sweeper';
 import { createSync } from './sync/engine';
 
 export function createLogbook(options: StoreOptions): Logbook {
   const store = createStore(options);
   finishErasing(store);
+  sweepInBackground(store);
   const { changes, disk, damage } = store;
   return {
     subscribe: changes.subscribe,

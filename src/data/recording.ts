@@ -5,6 +5,7 @@ import { afterSetLeft, clearIfEmpty, movesOf, setMoves } from './placing';
 import { datedId, dayOfTime } from './store/layout';
 import type { Store } from './store/store';
 import { encodeTrace } from './store/traceCodec';
+import { sweepOne } from './sweeper';
 import { deriveSet, type RepFacts, type SetFacts } from '@/domain/deriveSet';
 
 /** Sync may delete an athlete or exercise while the recorder is still using it. */
@@ -12,6 +13,7 @@ function keepAlive(store: Store, kind: 'athletes' | 'exercises', id: string): vo
   if (store.records.live(kind, id)) return;
   const entry = store.records.entry(kind, id) ?? store.lastSeen.get(id);
   if (!entry) throw new Error(`The session names none of the ${kind} on this phone.`);
+  while (sweepOne(store));
   bringBack(store, kind, entry);
 }
 

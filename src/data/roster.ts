@@ -1,18 +1,27 @@
 import type { Logbook } from './api';
-import { edit, removeOne, removeSession, save } from './edits';
+import { edit, removeOne, save } from './edits';
 import { SHELF, shortId } from './store/layout';
 import type { Store } from './store/store';
+import { removeAthlete } from './sweeper';
 import type { RecordOf } from '@/domain/records';
 import { foldText } from '@/domain/search';
 
-function byName<K extends 'athletes' | 'exercises'>({ records }: Store, kind: K): RecordOf[K][] {
-  // Sorting plain keys is many times quicker on Hermes than calling localeCompare.
-  const keyed = new Map<string, RecordOf[K]>();
-  for (const id of records.ids(kind, SHELF.roster)) {
-    const record = records.live(kind, id);
-    if (record) keyed.set(`${foldText(record.name)}\0${id}`, record);
-  }
-  return [...keyed.keys()].sort().map((key) => keyed.get(key)!);
+function listByName<K extends 'athletes' | 'exercises'>(
+  { records }: Store,
+  kind: K,
+): () => RecordOf[K][] {
+  // Hermes hands localeCompare and normalize to the platform, so each name is folded only once.
+  const sortKeys = new WeakMap<object, string>();
+  return () => {
+    const keyed = new Map<string, RecordOf[K]>();
+    for (const id of records.ids(kind, SHELF.roster)) {
+      const record = records.live(kind, id);
+      if (!record) continue;
+      if (!sortKeys.has(record)) sortKeys.set(record, `${foldText(record.name)}\0${id}`);
+      keyed.set(sortKeys.get(record)!, record);
+    }
+    return [...keyed.keys()].sort().map((key) => keyed.get(key)!);
+  };
 }
 
 function identity({ randomId, now }: Store): { id: string; createdAt: string } {
@@ -21,12 +30,13 @@ function identity({ randomId, now }: Store): { id: string; createdAt: string } {
 
 export function createAthletes(store: Store): Logbook['athletes'] {
   const { records, calendar, disk } = store;
+  const byName = listByName(store, 'athletes');
   const add: Logbook['athletes']['add'] = (draft) =>
     save(store, 'athletes', { ...draft, ...identity(store), archived: false });
 
   return {
     list: () =>
-      byName(store, 'athletes').map((athlete) => ({
+      byName().map((athlete) => ({
         ...athlete,
         lastSessionAt: calendar.lastSessionAt(athlete.id),
       })),
@@ -35,20 +45,14 @@ export function createAthletes(store: Store): Logbook['athletes'] {
     add,
     addMany: (drafts) => disk.transact(() => drafts.forEach(add)),
     update: (id, change) => edit(store, 'athletes', id, change),
-    remove: (athleteId) =>
-      disk.transact(() => {
-        // From the oldest, so that the last session's date is looked for only once.
-        const sessions = [...calendar.sessions({ athleteId })].reverse();
-        for (const { id } of sessions) removeSession(store, id);
-        removeOne(store, 'athletes', athleteId);
-      }),
+    remove: (id) => removeAthlete(store, id),
   };
 }
 
 export function createExercises(store: Store): Logbook['exercises'] {
   const { records, calendar, disk } = store;
   return {
-    list: () => byName(store, 'exercises'),
+    list: listByName(store, 'exercises'),
     get: (id) => records.live('exercises', id),
     add: (draft) => save(store, 'exercises', { ...draft, ...identity(store), retired: false }),
     update: (id, change) => edit(store, 'exercises', id, change),

@@ -24,6 +24,25 @@ test('a delete leaves bare markers in the cloud, and nothing on either phone', a
   }
 });
 
+test.each([0, 1, 3, 5, 6, 8])(
+  'a delete after %i calls of a run covers just what the phone then held',
+  async (calls) => {
+    const { phone, logbook, other, meet, a, b } = await twoPhones();
+    const later = addSession(other, '2026-01-25T10:00:00Z');
+    await other.sync();
+    logbook.athletes.update(b, { notes: 'Something to send' });
+    for (let call = 0; call < calls; call++) await phone.step();
+    const seen = logbook.sessions.get(later.id) !== null;
+    logbook.athletes.remove(a);
+    do {
+      await phone.step();
+      await other.sync();
+    } while (phone.isSyncing);
+    const { athletes, sessions } = await meet();
+    expect([idsOf(athletes), idsOf(sessions)]).toEqual(seen ? [[b], []] : [[a, b], [later.id]]);
+  },
+);
+
 describe.each(MEETINGS)(
   'the other clock is $skewMs ms out, and it syncs first: $otherFirst',
   (meeting) => {

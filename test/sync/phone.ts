@@ -12,6 +12,7 @@ class Interruption extends Error {}
 export class Phone {
   storage = createMemoryStorage();
   faults: unknown[] = [];
+  private deferred: (() => void)[] = [];
   logbook = this.launch();
   private ids = 0;
   private ticks = 0;
@@ -43,6 +44,11 @@ export class Phone {
     await this.untilPause(() => call(fate));
   }
 
+  /** Lets background work run to its end. */
+  idle() {
+    while (this.deferred.length > 0) this.deferred.shift()!();
+  }
+
   get isSyncing() {
     return this.waitingCall !== null;
   }
@@ -53,15 +59,17 @@ export class Phone {
     this.storage = createMemoryStorage(this.storage.files);
     this.storage.setDiskFull(diskFull);
     this.faults = [];
+    this.deferred = [];
     this.logbook = this.launch();
   }
 
   private launch() {
-    const { storage, faults } = this;
+    const { storage, faults, deferred } = this;
     return createMemoryLogbook({
       storage,
       randomId: () => `${this.name}${String(++this.ids).padStart(4, '0')}`,
       now: () => this.now(),
+      defer: (work) => deferred.push(work),
       faults: { report: (error) => faults.push(error) },
     });
   }

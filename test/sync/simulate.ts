@@ -85,7 +85,9 @@ export async function simulate(
     actionsOn(phone, ledger, draw, (work) => {
       if (killed) phone.storage.dieAfter(below(8));
       work();
+      phone.idle();
       if (killed) phone.relaunch();
+      phone.idle();
     })[action]();
   }
 

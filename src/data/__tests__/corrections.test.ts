@@ -104,6 +104,8 @@ test('deleting a set renumbers the rest, and the session goes with its last set'
 test('a phone that has never signed in keeps nothing of a deleted athlete', () => {
   const { phone, logbook, a, session, set, reps } = trainedPhone({ traces: true });
   logbook.athletes.remove(a);
+  expect([...logbook.sessions.scan()]).toEqual([]);
+  phone.idle();
   for (const text of ['Sample A', a, session, set, ...reps])
     expect(storedText(phone)).not.toContain(text);
 });

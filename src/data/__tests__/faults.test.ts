@@ -108,6 +108,7 @@ test('a record of a newer format is left untouched, even by a correction or a de
   corrupt(phone, `reps/${reps[0]}`, newer);
   phone.logbook.sets.correct(set, { loadKg: 70 });
   phone.logbook.athletes.remove(a);
+  phone.idle();
   expect(phone.storage.files.get('day-20260120')!.get(`reps/${reps[0]}`)).toBe(newer);
   expect(String(phone.faults)).toContain('newer format');
 });

@@ -2,7 +2,7 @@ import { seedLogbook } from '../../../dev/storage/seed';
 import { plausibleLift } from '../../../dev/storage/seedLifts';
 import { assertConsistent } from '../../../test/sync/consistency';
 import { atOnce } from '../../../test/sync/phone';
-import { storedText, trainedPhone } from '../../../test/sync/trainedPhone';
+import { addSession, storedText, trainedPhone } from '../../../test/sync/trainedPhone';
 import type { Logbook } from '../api';
 
 type Trained = ReturnType<typeof trainedPhone>;
@@ -77,6 +77,24 @@ describe.each([false, true])('with sync on: %s', (synced) => {
       }
     },
   );
+
+  test('a kill while a deleted athlete’s sessions are being removed only delays that', async () => {
+    const endings = new Set<string>();
+    for (let writes = 1, killed = true; killed; writes++) {
+      const { phone, logbook, a, reps } = await prepare();
+      addSession(phone, '2025-11-03T10:00:00Z');
+      phone.storage.dieAfter(writes);
+      logbook.athletes.remove(a);
+      phone.idle();
+      killed = logbook.health().unsavedWrites > 0;
+      phone.relaunch();
+      expect(assertConsistent(phone.logbook).sessions).toEqual([]);
+      phone.idle();
+      expect(phone.logbook.reps.get(reps[0])).toBeNull();
+      endings.add(storedText(phone).split('\n').sort().join());
+    }
+    expect(endings.size).toBe(1);
+  });
 
   test('a kill while erasing the phone leaves it erased', async () => {
     for (let writes = 1; writes < 40; writes++) {

@@ -21,6 +21,8 @@ export interface StoreOptions {
   randomId: () => string;
   faults: FaultReporter;
   now?: () => number;
+  /** Runs work soon, after the screen has had its turn. */
+  defer?: (work: () => void) => void;
 }
 
 /** The parts that the logbook and sync share. */
@@ -48,7 +50,14 @@ export interface Store extends Required<Omit<StoreOptions, 'storage'>> {
   purge(ref: Ref): void;
 }
 
-export function createStore({ storage, randomId, faults, now = Date.now }: StoreOptions): Store {
+export function createStore(options: StoreOptions): Store {
+  const {
+    storage,
+    randomId,
+    faults,
+    now = Date.now,
+    defer = (work) => void setTimeout(work),
+  } = options;
   const changes = createChanges();
   const shelves = createShelves(storage);
   const disk = createDisk(shelves, faults, changes.announce);
@@ -83,8 +92,23 @@ export function createStore({ storage, randomId, faults, now = Date.now }: Store
   }
 
   return {
-    ...{ randomId, faults, now, changes, disk, values, records, calendar, samples, digests },
-    ...{ damage, unfinished, unsent, unsettled, refused, lastSeen },
+    randomId,
+    faults,
+    now,
+    defer,
+    changes,
+    disk,
+    damage,
+    values,
+    records,
+    calendar,
+    samples,
+    digests,
+    unfinished,
+    unsent,
+    unsettled,
+    refused,
+    lastSeen,
     put: (kind, entry) =>
       withIndexes({ kind, id: entry.record.id }, () => records.put(kind, entry.record.id, entry)),
     purge(ref) {

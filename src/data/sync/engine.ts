@@ -3,7 +3,7 @@ import { erasePhone } from '../erase';
 import type { Store } from '../store/store';
 import { countUnreadable } from './absorb';
 import type { Sync, SyncProblems } from './api';
-import type { CloudJob } from './job';
+import { jobOf, type CloudJob } from './job';
 import { mend } from './mend';
 import { adopt, forgetAccount, heldByAnother } from './ownership';
 import { pull } from './pull';
@@ -50,17 +50,17 @@ export function createSync(store: Store): Sync {
   const inTurn = <T>(work: () => Promise<T>): Promise<T> => (last = last.then(work, work));
 
   return {
-    run: (cloud, pace) => inTurn(() => run({ store, cloud, pace })),
-    pull: (cloud, pace) => inTurn(() => pullOnly({ store, cloud, pace })),
+    run: (cloud, pace) => inTurn(() => run({ ...jobOf(store, pace), cloud })),
+    pull: (cloud, pace) => inTurn(() => pullOnly({ ...jobOf(store, pace), cloud })),
     pendingCount: () => (ownerOf(store) ? store.unsent.count() : 0),
     heldByAnother: (uid) => heldByAnother(store, uid),
-    forgetAccount: (pace) => inTurn(() => forgetAccount({ store, pace })),
+    forgetAccount: (pace) => inTurn(() => forgetAccount(jobOf(store, pace))),
     erasePhone: (pace) => inTurn(() => erasePhone(store, pace)),
     samplesPlace: (repId) => samplesPlace(store, repId),
     async fetchSamples(cloud, repIds, pace, onProgress) {
       if (ownerOf(store) === cloud.uid)
-        await fetchSamples({ store, cloud, pace }, repIds, onProgress);
+        await fetchSamples({ ...jobOf(store, pace), cloud }, repIds, onProgress);
     },
-    cloudOnlySamples: (pace) => cloudOnlySamples({ store, pace }),
+    cloudOnlySamples: (pace) => cloudOnlySamples(jobOf(store, pace)),
   };
 }

@@ -1,4 +1,5 @@
 import type { Store } from '../store/store';
+import { sweepOne } from '../sweeper';
 import type { Pace } from './api';
 import type { Cloud } from '@/ports/cloud';
 
@@ -12,6 +13,17 @@ export interface Job {
 
 export interface CloudJob extends Job {
   cloud: Cloud;
+}
+
+/** Each slice first lets a delete finish, so that the delete covers nothing that arrives after it. */
+export function jobOf(store: Store, pace: Pace): Job {
+  return {
+    store,
+    async pace() {
+      do await pace();
+      while (sweepOne(store));
+    },
+  };
 }
 
 /** Works through the items in order. Each slice is one stored change, after one `pace`. */

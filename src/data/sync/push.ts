@@ -77,6 +77,7 @@ export async function pushRecords(job: CloudJob, list: 'unsent' | 'refused'): Pr
     }
   }
 
+  await job.pace();
   // Live athletes and exercises go first, so that other phones can show each day as it arrives.
   const days = store[list].days();
   const roster = packAll(store, dueOn(SHELF.roster));

@@ -1,6 +1,6 @@
-import { bringBack, removeOne, repsMovedOn } from '../edits';
+import { bringBack, removeOne } from '../edits';
 import { rederive, renumber } from '../figures';
-import { clearIfEmpty } from '../placing';
+import { clearIfEmpty, movesOf } from '../placing';
 import { CHILDREN_FIRST, parentsOf, type Ref } from '../store/kinds';
 import { SHELF } from '../store/layout';
 import type { Store } from '../store/store';
@@ -36,7 +36,10 @@ function settleOne(store: Store, ref: Ref): void {
     if (kind === 'sets' && !isNeeded(store, ref)) removeOne(store, kind, id);
   } else if (!isNeeded(store, ref)) {
     if (!unsent.has(ref)) store.purge(ref);
-  } else if (kind !== 'sets' || repsMovedOn(store, id).length === 0) bringBack(store, kind, entry);
+  } else if (kind !== 'sets' || movesOf(store, id) === entry.moves) {
+    // Otherwise its repetitions have been moved, and the set's new place has yet to arrive.
+    bringBack(store, kind, entry);
+  }
 
   if (entry.record.deleted === !records.live(kind, id)) return;
   for (const parent of parentsOf(entry.record)) unsettled.mark(parent);

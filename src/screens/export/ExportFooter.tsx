@@ -87,7 +87,7 @@ function Outcome({ file, rowCount, withoutSamples, cloud }: ExportResult): React
   return (
     <Notice
       icon={FileCheck}
-      title={`${countOf(rowCount, 'row')} exported`}
+      title={`${rowCount.toLocaleString('en')} ${rowCount === 1 ? 'row' : 'rows'} exported`}
       message={
         rowCount > EXCEL_ROWS
           ? 'That is more than Excel opens. Use R or Python, or export less.'

@@ -4,7 +4,7 @@ import { instantsOf, type DayRange } from '@/domain/dayRange';
 import { countOf } from '@/domain/format';
 import type { Session, SessionWithSets } from '@/domain/records';
 
-const USUAL = { secondsInRep: 3, bytesInRow: 220 };
+const USUAL = { secondsInRep: 2, bytesInRow: 220 };
 
 export interface RangeScope {
   athleteId?: string;

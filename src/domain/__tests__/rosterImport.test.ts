@@ -40,7 +40,8 @@ describe('a list reads the same', () => {
       'stray spaces':
         'Name ,Body\u00a0mass, Born\n Zoe\u0308\u00a0 Sample\u200b,82.5\u00a0kg ,1998',
       'extra columns': '#,Name,Role,Squat weight,Weight,Born\n7,Zoë Sample,Player,140,82.5,1998',
-      'totals and a footer': 'Name,Mass,Born\nZoë Sample,82.5,1998\nAverage,82.5,\nPage 1 of 1',
+      'totals and a footer':
+        'Name,Mass,Born\nZoë Sample,82.5,1998\nSquad average,82.5,\nForwards,,\nPage 1 of 1',
       'a Markdown table': '| Name | Mass | Born |\n|---|--:|---|\n| Zoë Sample | 82.5 | 1998 |',
       'no header': '1\tZoë Sample\t82.5 kg\t1998',
     }),
@@ -115,6 +116,7 @@ test.each([
   [`${'x'.repeat(61)},80,1998`, /at most 60 characters/],
   ['Micha? Sample,80,1998', /lost letter/],
   ['Bo 80 1998', /more than a name/],
+  ['Bo;80;1998', /more than a name/],
   ['Bo,heavy,1998', /“heavy” is not a number/],
   ['Bo,800,1998', /“800” is not between 20 kg and 250 kg/],
   ['Bo,80,5,1998', /more cells than the header/],
@@ -140,6 +142,7 @@ test.each([
   ['an open quote', 'Name,Mass\nAnn,60\n"Bo,70\nCy,80', /Row 3 has a quotation mark/],
   ['two body masses', 'Name,Weight,Mass (kg)\nAnn,60,61', /“Mass \(kg\)” and “Weight”/],
   ['two columns of words and no header', 'Ann\tSample\nBo\tSample', /No heading/],
+  ['whole rows in quotes', '"Name,Mass"\n"Ann,60"', /all in one cell/],
   ['a header alone', 'Name,Mass\n', /no athletes/],
   ['nothing', ' \n', /no athletes/],
 ])('a list with %s is refused with the remedy', (_, text, remedy) => {

@@ -1,4 +1,3 @@
-import { median } from 'simple-statistics';
 import { parseDecimal } from '../../fields';
 import { LIMITS } from '../../records';
 import { formatMass, toKg, type MassUnit } from '../../units';
@@ -8,7 +7,7 @@ import { quote, Unreadable } from './text';
 const NUMBER_AND_UNIT = /^'?([+-]?[\d.,]+)(e[+-]?\d+)?\s*([a-z#]*)\.?$/;
 const STONES = /^(\d{1,2})\s*(?:st|stone)(?:\s*(\d{1,2})\s*(?:lbs?)?)?$/;
 const POUNDS_IN_STONE = 14;
-/** A squad's middle body mass is under this number in kilograms, and over it in pounds. */
+/** Most of a squad weigh less than this number in kilograms, and more in pounds. */
 const UNIT_DIVIDE = 110;
 const LONGEST_MASS = 30;
 
@@ -27,9 +26,10 @@ export function parseMass(cell: string): { amount: number; unit?: MassUnit } | n
     : { amount: Number(`${amount}${exponent}`), unit };
 }
 
-/** The unit in which these numbers would be an ordinary squad. */
-export function usualUnit(amounts: number[]): MassUnit {
-  return median(amounts) < UNIT_DIVIDE ? 'kg' : 'lb';
+/** Whether at least half of these numbers are ordinary body masses in this unit. */
+export function suitUnit(amounts: number[], unit: MassUnit): boolean {
+  const suited = amounts.filter((amount) => (amount < UNIT_DIVIDE ? 'kg' : 'lb') === unit);
+  return suited.length >= amounts.length / 2;
 }
 
 /** Null for a bare number in a column that has no unit. */

@@ -1,13 +1,14 @@
 import { foldText } from '../../search';
 import { yearDigits } from './birthYear';
 import { parseMass } from './bodyMass';
-import type { Column, Role } from './headings';
+import { headerScore, readHeading, wordsOf, type Column, type Role } from './headings';
 import type { TableRow } from './table';
 import { quote, tidyCell, Unreadable } from './text';
 import { NEARLY, UNKNOWN } from './vocabulary';
 
 /** Enough rows to tell what a column holds. */
 const SAMPLE_ROWS = 50;
+const LONGEST_HEADER = 200;
 /** A "Year" more recent than this many years ago is a season or a graduation. */
 const YOUNGEST_AGE = 6;
 
@@ -32,6 +33,13 @@ function roleByContent(values: string[]): Role | undefined {
 /** Reads a list without a header, provided that each column can be only one thing. */
 export function columnsByContent(body: readonly TableRow[]): Column[] {
   const width = body.reduce((most, { cells }) => Math.max(most, cells.length), 0);
+  const firstWords = wordsOf(body[0]?.cells[0]?.slice(0, LONGEST_HEADER) ?? '').map(readHeading);
+  const headsFigures = firstWords.some(({ role }) => role === 'bodyMass' || role === 'birth');
+  if (width === 1 && headerScore(firstWords) > 0 && headsFigures) {
+    throw new Unreadable(
+      'The headings are all in one cell. Set the columns apart with commas, semicolons or tabs, and no quotes around whole rows.',
+    );
+  }
   const columns = Array.from({ length: width }, (_, place): Column => {
     const column = { place, heading: '' };
     return { ...column, role: width === 1 ? 'name' : roleByContent(sampleOf(body, column)) };

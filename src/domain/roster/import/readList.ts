@@ -1,6 +1,6 @@
 import type { MassUnit } from '../../units';
 import type { Profile } from '../athleteForm';
-import { parseMass, usualUnit } from './bodyMass';
+import { parseMass, suitUnit } from './bodyMass';
 import { nearMisses } from './columns';
 import { massIn, readRow, type AthleteRow } from './row';
 import { sortRows } from './sortRows';
@@ -58,7 +58,7 @@ function settleBareMasses(
     return mass && !mass.unit ? mass.amount : [];
   });
   if (amounts.length === 0) return undefined;
-  const isClear = isHeaded && usualUnit(amounts) === ownUnit;
+  const isClear = isHeaded && suitUnit(amounts, ownUnit);
   return { example: String(amounts[0]), unit: bareUnit ?? (isClear ? ownUnit : null) };
 }
 

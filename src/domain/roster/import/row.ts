@@ -22,8 +22,8 @@ export interface AthleteRow extends HeadedRow {
 
 const LIST_MARK = /^(\d{1,4}[.)]\s+|[-–*]\s+|[•·]\s*)/;
 const SPREADSHEET_ERROR = /^#[A-Z/0]+[!?]?$/;
-/** "Name 80 kg" or "Name 80 1999": columns set apart by spaces alone. */
-const RUN_TOGETHER = /\s\d{2,3}([.,]\d{1,2})?(\s?(kg|lbs?)\b|\s\d{4}\b)/i;
+/** Several cells in one: "Name,80", "Name 80 kg" or "Name 80 1999". */
+const RUN_TOGETHER = /[,;|]\s?\d\d|\s\d{2,3}([.,]\d{1,2})?(\s?(kg|lbs?)\b|\s\d{4}\b)/i;
 
 const valuesOf = ({ cells, columns }: HeadedRow, role: Role): string[] =>
   columns.flatMap((column) => (column.role === role && valueIn(cells, column)) || []);
@@ -74,7 +74,7 @@ function readName(written: string): string {
     throw new Unreadable(`A “?” in the name may stand for a lost letter. ${SAVE_AS_UTF8}`);
   }
   if (RUN_TOGETHER.test(name)) {
-    throw new Unreadable('This is more than a name. Put a comma between the name and each number.');
+    throw new Unreadable('This is more than a name. Give each number a column of its own.');
   }
   return name;
 }

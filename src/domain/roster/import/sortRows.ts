@@ -3,7 +3,7 @@ import { headerScore, readHeading, unitNamed, wordsOf, type Column } from './hea
 import { nameIn, type AthleteRow } from './row';
 import type { Table, TableRow } from './table';
 import { tidyCell } from './text';
-import { PEOPLE, SUMMARIES } from './vocabulary';
+import { COLLECTIVES, PEOPLE, SUMMARIES } from './vocabulary';
 
 interface SortedRows {
   columns: Column[];
@@ -14,15 +14,17 @@ interface SortedRows {
 
 /** A comment, a label with a colon, a date or a season. */
 const REMARK = /^(#\s|\/\/)|:|\d[-./]\d+[-./]\d|\d{4}[-/–]\d\d/;
-const TITLE_WORD = /\b(page \d+|exported|generated|printed|roster|squad|team|season)\b/i;
+const TITLE_WORD = /\b(page \d+|end of|exported|generated|printed|roster|squad|team|season)\b/i;
 const RULED_LINE = /^([-=_*:\s]+|```\w*)$/;
 const LONGEST_SUMMARY = 60;
 
 function isSummary(cell: string): boolean {
   const all = wordsOf(cell.slice(0, LONGEST_SUMMARY));
-  const rest = all.filter((word) => !PEOPLE.has(word) && !/^\d+$/.test(word));
+  const rest = all.filter(
+    (word) => !PEOPLE.has(word) && !COLLECTIVES.has(word) && !/^\d+$/.test(word),
+  );
   const isHeadCount = rest.length === 0 && /^\d+ \D+s$/.test(cell);
-  return isHeadCount || SUMMARIES.has(rest.join(''));
+  return isHeadCount || COLLECTIVES.has(all.join('')) || SUMMARIES.has(rest.join(''));
 }
 
 function namesNobody({ cells, name }: AthleteRow): boolean {

@@ -29,7 +29,8 @@ const isFilled = (cell: string): boolean => tidyCell(cell) !== '';
 function withoutEmptyEnd(text: string): string {
   let end = text.length;
   while (end > 0 && ',;\t\n '.includes(text.charAt(end - 1))) end -= 1;
-  return text.slice(0, end);
+  const lineEnd = text.indexOf('\n', end);
+  return lineEnd < 0 ? text : text.slice(0, lineEnd);
 }
 
 /** The separator and the row that together give the most known headings, then the most cells. */

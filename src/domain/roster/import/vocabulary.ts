@@ -68,7 +68,12 @@ export const UNKNOWN = words(
   '- -- – — . ? ?? n/a n.a. na #n/a nan null none unknown tbc tbd k.a. n/d',
 );
 
+/** What a total counts, or a subheading names. */
+export const COLLECTIVES = words(`
+  rows records team squad men women boys girls seniors juniors reserves forwards backs goalkeepers
+  defenders midfielders`);
+
 export const SUMMARIES = words(`
-  total totals subtotal grandtotal sum average averages teamaverage avg mean median count minimum
+  total totals subtotal grandtotal sum average averages avg mean median count minimum
   maximum gesamt summe durchschnitt mittelwert anzahl moyenne promedio media totale totaal
   gemiddelde totalt summa yhteensa razem srednia celkem`);

@@ -65,9 +65,9 @@ test('squad: progress shows trends and records, and the ranking asks for a missi
 
   const rows = page.getByTestId('ranking row');
   const standings = async () =>
-    (await rows.allInnerTexts())
-      .map((row) => row.replace(/\n.*\d.*\n/, ': ').replaceAll('\n', ' '))
-      .sort();
+    (await rows.allInnerTexts()).map((row) =>
+      row.replace(/\n.*\d.*\n/, ': ').replaceAll('\n', ' '),
+    );
   await button(page, 'Squad ranking').click();
   await expect
     .poll(standings)

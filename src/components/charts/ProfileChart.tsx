@@ -3,6 +3,7 @@ import {
   DashPathEffect,
   Group,
   Line,
+  Rect,
   Text,
   vec,
   type SkPoint,
@@ -39,6 +40,8 @@ interface ProfileChartProps {
 }
 
 const ESTIMATE_LABEL = '1RM';
+/** A range wider than this runs off the edge, rather than squeeze the points together. */
+const RANGE_ROOM = 1.1;
 
 /** Velocity against load, with the fitted line down to the threshold. */
 export function ProfileChart({
@@ -53,10 +56,11 @@ export function ProfileChart({
   const data = points.map(({ loadKg, velocityMs }) => ({ load: fromKg(loadKg, unit), velocityMs }));
   const [lightest, heaviest] = extent([
     ...data.map(({ load }) => load),
-    ...(fit ? [fromKg(fit.kg, unit)] : []),
+    ...(fit ? [fromKg(Math.min(fit.range?.highKg ?? fit.kg, fit.kg * RANGE_ROOM), unit)] : []),
   ]);
   const margin = Math.max(2, (heaviest - lightest) * 0.12);
   const fastestMs = max([mvtMs, ...data.map(({ velocityMs }) => velocityMs)]);
+  const threshold = `Threshold ${formatVelocity(mvtMs)}`;
 
   return (
     <ChartFrame
@@ -71,8 +75,8 @@ export function ProfileChart({
         yKeys={['velocityMs']}
         padding={padding}
         domain={{ x: [lightest - margin, heaviest + margin], y: [0, fastestMs * 1.08] }}
-        xAxis={{ ...xAxis, formatXLabel: (load) => (load < 0 ? '' : String(load)) }}
-        yAxis={[{ ...yAxis, tickCount: 5, formatYLabel: (velocityMs) => velocityMs.toFixed(1) }]}
+        xAxis={{ ...xAxis, tickCount: 4, formatXLabel: (load) => (load < 0 ? '' : String(load)) }}
+        yAxis={[{ ...yAxis, tickCount: 5, formatYLabel: formatVelocity }]}
         gestureHandlerConfig={{ touchAction: 'pan-y' }}
       >
         {({ xScale, yScale, chartBounds: { left, right } }) => {
@@ -85,13 +89,14 @@ export function ProfileChart({
               <Line p1={vec(left, y)} p2={vec(right, y)} color={fieldEdge} strokeWidth={1}>
                 <DashPathEffect intervals={[3, 4]} />
               </Line>
-              <Text
-                font={font}
-                text={`Threshold ${formatVelocity(mvtMs)}`}
-                x={left + 4}
-                y={y - 6}
-                color={muted}
+              <Rect
+                x={left}
+                y={y - 8}
+                width={textWidth(threshold, font) + 6}
+                height={16}
+                color={card}
               />
+              <Text font={font} text={threshold} x={left} y={y + 4} color={muted} />
               {fit?.range && (
                 <Line
                   p1={onThreshold(fit.range.lowKg)}

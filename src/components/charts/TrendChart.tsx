@@ -24,7 +24,7 @@ const MOST_DOTS = 30;
 function datePattern(days: number): string {
   if (days === 0) return 'HH:mm';
   if (days < 3) return 'EEE HH:mm';
-  return days < 180 ? 'd MMM' : 'MMM yyyy';
+  return days < 180 ? 'd MMM' : 'MMM ’yy';
 }
 
 /** A figure over time. */
@@ -36,6 +36,8 @@ export function TrendChart({ trend, summary, formatValue }: TrendChartProps): Re
   const [low, high] = extent(data.map(({ value }) => value));
   const margin = Math.max(high * LEAST_SPAN - (high - low), (high - low) * 0.2) / 2;
   const pattern = datePattern(differenceInCalendarDays(last, first));
+  const exactLabel = (tick: number): string =>
+    Number(formatValue(tick)) === tick ? formatValue(tick) : '';
 
   return (
     <ChartFrame summary={summary} height={160}>
@@ -51,7 +53,7 @@ export function TrendChart({ trend, summary, formatValue }: TrendChartProps): Re
           tickValues: TICK_SHARES.map((share) => first + share * (last - first)),
           formatXLabel: (time) => format(time, pattern),
         }}
-        yAxis={[{ ...look.yAxis, formatYLabel: formatValue }]}
+        yAxis={[{ ...look.yAxis, formatYLabel: exactLabel }]}
         gestureHandlerConfig={{ touchAction: 'pan-y' }}
       >
         {({ points, chartBounds: { top, bottom } }) => {

@@ -54,11 +54,16 @@ function studentT(freedom: number): number {
   return tabled ?? sum([1.96, 2.372, 2.823, 2.556, 1.59].map((term, n) => term / freedom ** n));
 }
 
+/** A few points can fall on a line by luck, so they are never taken to scatter less than this. */
+const LEAST_SCATTER_MS = 0.01;
+
 /** Half the 95% prediction interval of the load at a velocity. It needs three points. */
-export function marginAt({ points, rSquared: fit }: Line, atMs: number): number {
+export function marginAt({ points, rSquared: fit, slopeKgPerMs }: Line, atMs: number): number {
   const count = points.length;
   const velocities = points.map(({ velocityMs }) => velocityMs);
   const unexplained = (1 - fit) * variance(points.map(({ loadKg }) => loadKg)) * count;
   const leverage = (1 + (atMs - mean(velocities)) ** 2 / variance(velocities)) / count;
-  return studentT(count - 2) * Math.sqrt((unexplained / (count - 2)) * (1 + leverage));
+  const seenKg = studentT(count - 2) * Math.sqrt(unexplained / (count - 2));
+  const leastKg = studentT(Infinity) * LEAST_SCATTER_MS * -slopeKgPerMs;
+  return Math.max(seenKg, leastKg) * Math.sqrt(1 + leverage);
 }

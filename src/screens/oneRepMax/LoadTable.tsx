@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Notice, Row, RowGroup, Section, Txt } from '@/components/ui';
 import { formatVelocity } from '@/domain/format';
-import { loadTable } from '@/domain/strength/loadTable';
+import { loadTable, type LoadRow } from '@/domain/strength/loadTable';
 import { MOST_JUMP_PCT } from '@/domain/strength/nextLoad';
 import { shownEstimate } from '@/domain/strength/oneRepMax';
-import { formatMass } from '@/domain/units';
+import { formatMass, type MassUnit } from '@/domain/units';
 import type { Profile } from '@/state/strength/profile';
 import { useSettings } from '@/state/useSettings';
 import { SPACE } from '@/theme';
@@ -21,23 +21,20 @@ export function LoadTable({ profile }: { profile: Profile }): ReactElement {
     <Section label="Load and velocity by %1RM">
       {rows ? (
         <RowGroup>
-          {rows.map(({ percent, loadKg, velocityMs, untested }) => (
-            <Row key={percent} accessible testID={`${percent}% of 1RM`} style={styles.row}>
+          <Row aria-hidden style={styles.row}>
+            {['%1RM', `Load (${massUnit})`, 'Propulsive (m/s)'].map((heading, place) => (
               <Txt
-                type="strong"
-                colour={untested ? 'muted' : 'accent'}
-                digits
-                style={styles.percent}
+                key={heading}
+                type="caption"
+                colour="muted"
+                style={place ? styles.figure : styles.percent}
               >
-                {`${percent}%${untested ? ' *' : ''}`}
+                {heading}
               </Txt>
-              <Txt type="strong" colour={untested ? 'muted' : 'text'} digits style={styles.figure}>
-                {`${shownEstimate(loadKg, massUnit).toFixed(massUnit === 'kg' ? 1 : 0)} ${massUnit}`}
-              </Txt>
-              <Txt colour="muted" digits style={styles.figure}>
-                {`${formatVelocity(velocityMs)} m/s`}
-              </Txt>
-            </Row>
+            ))}
+          </Row>
+          {rows.map((row) => (
+            <TableRow key={row.percent} row={row} unit={massUnit} />
           ))}
         </RowGroup>
       ) : (
@@ -55,9 +52,36 @@ export function LoadTable({ profile }: { profile: Profile }): ReactElement {
   );
 }
 
+function TableRow({ row, unit }: { row: LoadRow; unit: MassUnit }): ReactElement {
+  const { percent, untested } = row;
+  const load = shownEstimate(row.loadKg, unit).toFixed(unit === 'kg' ? 1 : 0);
+  const velocity = formatVelocity(row.velocityMs);
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={`${percent}%: ${load} ${unit} at ${velocity} m/s${untested ? ', not advised yet' : ''}`}
+      style={styles.row}
+    >
+      <Txt
+        type="strong"
+        colour={untested ? 'muted' : 'accent'}
+        digits
+        style={styles.percent}
+      >{`${percent}%`}</Txt>
+      <Txt type="strong" colour={untested ? 'muted' : 'text'} digits style={styles.figure}>
+        {untested ? `* ${load}` : load}
+      </Txt>
+      <Txt colour={untested ? 'muted' : 'text'} digits style={styles.figure}>
+        {velocity}
+      </Txt>
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { paddingVertical: 10 },
-  percent: { flex: 2 },
-  figure: { flex: 3, textAlign: 'right' },
+  percent: { flex: 3 },
+  figure: { flex: 4, textAlign: 'right' },
   note: { marginHorizontal: SPACE.xs },
 });

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState, type ReactElement } from 'react';
-import { ChoiceStrip } from '../progress/ChoiceStrip';
-import { MissingScreen } from '../shell/MissingScreen';
 import { NoSets } from './NoSets';
 import { ProfileView } from './ProfileView';
 import { Page, SquareButton } from '@/components/ui';
+import { ChoiceStrip } from '@/screens/progress/ChoiceStrip';
+import { MissingScreen } from '@/screens/shell/MissingScreen';
 import { readTrained } from '@/state/strength/subject';
 import { useLogbook } from '@/state/useLogbook';
 

@@ -41,6 +41,7 @@ export function PointSwitch({ point, onPress }: PointSwitchProps): ReactElement 
 
 const styles = StyleSheet.create({
   chip: {
+    flexGrow: 1,
     minWidth: '30%',
     alignItems: 'center',
     paddingVertical: 6,

@@ -1,4 +1,3 @@
-import { formatDate } from '../progress/words';
 import { countOf, formatVelocity } from '@/domain/format';
 import type { Mark } from '@/domain/strength/bests';
 import { GOOD_FIT } from '@/domain/strength/line';
@@ -10,6 +9,7 @@ import {
   type NoEstimate,
 } from '@/domain/strength/oneRepMax';
 import { formatMass, type MassUnit } from '@/domain/units';
+import { formatDate } from '@/screens/progress/words';
 
 export const NO_ESTIMATE: Record<NoEstimate, string> = {
   noSets: 'No set is switched on. An estimate needs at least two different loads.',
@@ -32,7 +32,7 @@ export function describeDoubts({ doubts, line }: Estimate, heaviest: Mark, unit:
     farBeyond: `The estimate is far beyond the heaviest load, ${formatMass(line.heaviestKg, unit)}. Add a set above ${NEAR_ENOUGH_SHARE * 100}% of the maximum.`,
     closeLoads: 'The loads are too close together. Add a lighter set and a heavier one.',
   };
-  return doubts.map((doubt) => words[doubt]).join('\n');
+  return doubts.map((doubt) => (doubts.length > 1 ? '• ' : '') + words[doubt]).join('\n');
 }
 
 export function describeChart(

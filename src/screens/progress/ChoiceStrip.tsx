@@ -1,22 +1,27 @@
 import { useState, type ReactElement } from 'react';
 import { Pill, PillStrip, Row } from '@/components/ui';
 
-interface ChoiceStripProps<Id> {
+interface ChoiceStripProps {
   /** Read out for the group; not drawn. */
   label: string;
-  choices: readonly { id: Id; name: string }[];
-  chosenId: Id;
-  onChoose: (id: Id) => void;
+  choices: readonly { id: string; name: string }[];
+  chosenId: string;
+  onChoose: (id: string) => void;
 }
 
 /** Pills of which one is chosen. The one chosen at first leads, so it never starts out of sight. */
-export function ChoiceStrip<Id extends string | number>({
+export function ChoiceStrip({
   label,
   choices,
   chosenId,
   onChoose,
-}: ChoiceStripProps<Id>): ReactElement {
-  const [leadId] = useState(chosenId);
+}: ChoiceStripProps): ReactElement {
+  const [pinnedId, pin] = useState<string>();
+  const leadId = pinnedId ?? chosenId;
+  const choose = (id: string): void => {
+    pin(leadId);
+    onChoose(id);
+  };
   const ordered = [
     ...choices.filter(({ id }) => id === leadId),
     ...choices.filter(({ id }) => id !== leadId),
@@ -30,7 +35,7 @@ export function ChoiceStrip<Id extends string | number>({
             role="radio"
             label={name}
             on={id === chosenId}
-            onPress={() => onChoose(id)}
+            onPress={() => choose(id)}
           />
         ))}
       </Row>

@@ -33,7 +33,7 @@ export function ExerciseProgress({
 
   return (
     <Column gap="m">
-      <PeriodSwitch weeks={weeks} hasOlder={hasOlder} onChange={setWeeks} />
+      <PeriodSwitch withAllTime weeks={weeks} hasOlder={hasOlder} onChange={setWeeks} />
       <TrendPanel
         title={exercise.includeBodyMass ? 'Estimated 1RM, external load' : 'Estimated 1RM'}
         trend={oneRepMax.map(({ at, value }) => ({ at, value: shownEstimate(value, massUnit) }))}

@@ -1,7 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { TrendPanel } from './TrendPanel';
-import { ChoiceList, Pill, Sheet } from '@/components/ui';
+import { Pill } from '@/components/ui';
+import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { countOf, formatVelocity } from '@/domain/format';
 import type { LoadTrend } from '@/domain/strength/trends';
 import { formatMass } from '@/domain/units';
@@ -42,20 +43,17 @@ export function VelocityTrend({
         />
       </TrendPanel>
       {choosing && (
-        <Sheet list title="Load" onClose={() => setChoosing(false)}>
-          <ChoiceList
-            choices={trends.map(({ loadKg, trend }) => ({
-              id: String(loadKg),
-              name: formatMass(loadKg, massUnit),
-              detail: countOf(trend.length, 'session'),
-            }))}
-            chosen={[String(chosen.loadKg)]}
-            onPress={(id) => {
-              setChoosing(false);
-              onChoose(Number(id));
-            }}
-          />
-        </Sheet>
+        <ChoiceSheet
+          title="Load"
+          choices={trends.map(({ loadKg, trend }) => ({
+            id: String(loadKg),
+            name: formatMass(loadKg, massUnit),
+            detail: countOf(trend.length, 'session'),
+          }))}
+          chosenId={String(chosen.loadKg)}
+          onChoose={(id) => onChoose(Number(id))}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </>
   );

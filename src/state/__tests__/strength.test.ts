@@ -112,8 +112,8 @@ it('ranks by the latest sound estimate, without archived athletes or those long 
   expect(readContenders(logbook, subject.exerciseId)).toMatchObject({
     hasOlder: true,
     contenders: [
-      { athlete: { name: 'Test Athlete' }, estimate: { value: expect.closeTo(96) } },
-      { athlete: { name: 'Test Beginner' }, estimate: null },
+      { athlete: { name: 'Test Athlete' }, result: { value: expect.closeTo(96) } },
+      { athlete: { name: 'Test Beginner' }, result: null },
     ],
   });
   expect(readContenders(logbook, subject.exerciseId, 52).contenders).toHaveLength(3);

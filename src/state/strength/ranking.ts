@@ -1,30 +1,35 @@
 import { readPeriod } from './period';
-import type { Logbook } from '@/data/api';
-import type { SessionWithSets } from '@/domain/records';
-import type { Contender } from '@/domain/strength/ranking';
+import type { Logbook, SessionFilter } from '@/data/api';
+import { recentPower, type Contender, type Measure } from '@/domain/strength/ranking';
 import { CURRENT_WEEKS } from '@/domain/strength/recent';
-import { oneRepMaxTrend, soundEstimate } from '@/domain/strength/trends';
+import { oneRepMaxTrend, soundEstimate, type Dated } from '@/domain/strength/trends';
 
 /** Those who trained an exercise in its last weeks and are not archived, for `rank`. */
 export function readContenders(
   logbook: Logbook,
   exerciseId: string,
   weeks = CURRENT_WEEKS,
+  measure: Measure = 'oneRepMax',
 ): { contenders: Contender[]; hasOlder: boolean } {
-  const exercise = logbook.exercises.get(exerciseId);
-  const { from, hasOlder } = readPeriod(logbook, { exerciseId }, weeks);
-  const byAthlete = new Map<string, SessionWithSets[]>();
-  for (const entry of logbook.sessions.scan({ exerciseId, from })) {
-    const { athleteId } = entry.session;
-    byAthlete.set(athleteId, [...(byAthlete.get(athleteId) ?? []), entry]);
-  }
+  const { sessions, athletes, exercises } = logbook;
+  const mvtMs = exercises.get(exerciseId)?.mvtMs;
+  if (!mvtMs) return { contenders: [], hasOlder: false };
 
-  const contenders = [...byAthlete].flatMap(([athleteId, sessions]) => {
-    const athlete = logbook.athletes.get(athleteId);
-    if (!exercise || !athlete || athlete.archived) return [];
-    const { mvtMs } = exercise;
-    const estimate = soundEstimate(sessions, mvtMs) ?? oneRepMaxTrend(sessions, mvtMs).at(-1);
-    return [{ athlete, estimate: estimate ?? null }];
+  const resultOf = (filter: SessionFilter): Dated | null => {
+    if (measure === 'power') return recentPower(sessions.scan(filter));
+    // Most often the latest session is enough, and the others stay unread.
+    const latest = soundEstimate(sessions.scan(filter), mvtMs);
+    return latest ?? oneRepMaxTrend([...sessions.scan(filter)], mvtMs).at(-1) ?? null;
+  };
+
+  const { from, hasOlder } = readPeriod(logbook, { exerciseId }, weeks);
+  const athleteIds = [
+    ...new Set(Array.from(sessions.scan({ exerciseId, from }), (s) => s.session.athleteId)),
+  ];
+  const contenders = athleteIds.flatMap((athleteId) => {
+    const athlete = athletes.get(athleteId);
+    if (!athlete || athlete.archived) return [];
+    return [{ athlete, result: resultOf({ athleteId, exerciseId, from }) }];
   });
   return { contenders, hasOlder };
 }

@@ -83,6 +83,11 @@ describe('the next load', () => {
     expect(after(pair([60, 67.5], [0.75, 0.56])).next).toMatchObject({ loadKg: 60 });
   });
 
+  it('is moved by a warm-up only when that is outside the daily noise', () => {
+    expect(after([[40, 1.09]]).next).toMatchObject({ loadKg: 67.5 });
+    expect(after([[40, 0.85]]).next).toMatchObject({ loadKg: 55 });
+  });
+
   it('reads the zone in the exercise’s headline velocity', () => {
     // Seeded lifts peak at 1.6 times their propulsive velocity.
     const facts = { exercise: { ...SQUAT, headline: 'peak' as const }, zone: around(1) };

@@ -1,6 +1,6 @@
 import { daysAgo, history, pair, STRAIGHT, type Lifted } from './sessions';
 import { brokenRecord, fastestAt, heaviestOf, NO_BESTS, withSets } from '@/domain/strength/bests';
-import { rank } from '@/domain/strength/ranking';
+import { rank, recentPower } from '@/domain/strength/ranking';
 import { oneRepMaxTrend, usualLoad, velocityTrends } from '@/domain/strength/trends';
 
 const dated = (days: number, value: number) => ({
@@ -71,7 +71,7 @@ describe('records', () => {
 describe('the ranking', () => {
   const contender = (name: string, kg: number | null, bodyMassKg: number | null) => ({
     athlete: { id: name, name, bodyMassKg, groups: [] },
-    estimate: kg === null ? null : { at: daysAgo(0), value: kg },
+    result: kg === null ? null : { at: daysAgo(0), value: kg },
   });
   const squad = [
     contender('Light', 100, 60),
@@ -79,7 +79,7 @@ describe('the ranking', () => {
     contender('Heavy', 150.1, 100),
     contender('Unweighed', 149.9, null),
   ];
-  const standings = (...how: ['absolute' | 'relative', 'kg' | 'lb']) => {
+  const standings = (...how: ['absolute' | 'relative', 'kg' | 'lb', 'power'?]) => {
     const { ranked, unranked } = rank(squad, ...how);
     return [
       ...ranked.map(({ place, athlete, score }) => `${place} ${athlete.name} ${score}`),
@@ -92,15 +92,22 @@ describe('the ranking', () => {
       '1 Heavy 150',
       '1 Unweighed 150',
       '3 Light 100',
-      'Untested needs estimate',
+      'Untested needs oneRepMax',
     ]);
+  });
+
+  it('takes the best peak power of four weeks, and gives it per unit of body mass', () => {
+    const sessions = history({ 0: [[40, 1]], 20: [[50, 1]], 40: [[60, 1]] });
+    expect(recentPower(sessions)).toEqual(dated(20, sessions[1]!.sets[0]!.peakPowerW));
+    expect(standings('relative', 'kg', 'power')[0]).toBe('1 Light 1.7');
+    expect(standings('relative', 'lb', 'power')[0]).toBe('1 Light 0.8');
   });
 
   it('divides by body mass in either unit, and invents none', () => {
     expect(standings('relative', 'lb')).toEqual([
       '1 Light 1.67',
       '2 Heavy 1.5',
-      'Untested needs estimate',
+      'Untested needs oneRepMax',
       'Unweighed needs bodyMass',
     ]);
   });

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { MissingScreen } from '../shell/MissingScreen';
-import { ChoiceStrip } from './ChoiceStrip';
+import { ChoiceStrip } from '../ChoiceStrip';
 import { NobodyToRank, RankingList } from './RankingList';
 import { Page } from '@/components/ui';
+import { MissingScreen } from '@/screens/shell/MissingScreen';
 import { readTrained } from '@/state/strength/subject';
 import { useLogbook } from '@/state/useLogbook';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { BodyMassSheet } from '../roster/BodyMassSheet';
 import { Button, Notice } from '@/components/ui';
 import { countOf } from '@/domain/format';
+import { BodyMassSheet } from '@/screens/roster/BodyMassSheet';
 
 /** Asks for the body masses without which some athletes cannot be ranked. */
 export function MissingMasses({ athleteIds }: { athleteIds: readonly string[] }): ReactElement {

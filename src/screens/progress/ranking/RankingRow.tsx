@@ -1,31 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Ranking } from './useRanking';
 import { Column, Panel, Row, Txt } from '@/components/ui';
 import { formatDay } from '@/domain/format';
 import type { Ranked, Unranked } from '@/domain/strength/ranking';
 import { CORNER, SPACE, useColours } from '@/theme';
 
-export interface ScoreFormat {
-  format: (score: number) => string;
-  unit: string;
-}
-
 interface RankingRowProps {
   entry: Ranked | Unranked;
-  topScore: number;
-  scores: ScoreFormat;
+  ranking: Ranking;
   onPress: () => void;
 }
 
 const NEEDS: Record<Unranked['needs'], string> = {
-  estimate: 'Not ranked: needs a firmer 1RM estimate',
+  power: 'Not ranked: needs a repetition with a moving mass',
+  oneRepMax: 'Not ranked: needs a firmer 1RM estimate',
   bodyMass: 'Not ranked: needs a body mass',
 };
 const PODIUM = 3;
 
-export function RankingRow({ entry, topScore, scores, onPress }: RankingRowProps): ReactElement {
+export function RankingRow({ entry, ranking, onPress }: RankingRowProps): ReactElement {
   const { fill, accent, track } = useColours();
   const ranked = 'place' in entry;
+  const topScore = ranking.ranked[0]?.score || 1;
   const podium = ranked && entry.place <= PODIUM;
   return (
     <Panel testID="ranking row" onPress={onPress} style={styles.card}>
@@ -40,13 +37,13 @@ export function RankingRow({ entry, topScore, scores, onPress }: RankingRowProps
             {entry.athlete.name}
           </Txt>
           <Txt type="caption" colour="muted">
-            {ranked ? formatDay(entry.estimate.at) : NEEDS[entry.needs]}
+            {ranked ? formatDay(entry.result.at) : NEEDS[entry.needs]}
           </Txt>
         </Column>
         {ranked && (
           <Txt type="subheading" digits>
-            {scores.format(entry.score)}
-            <Txt type="caption" colour="muted">{` ${scores.unit}`}</Txt>
+            {ranking.formatScore(entry.score)}
+            <Txt type="caption" colour="muted">{` ${ranking.scoreUnit}`}</Txt>
           </Txt>
         )}
       </Row>

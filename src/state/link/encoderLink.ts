@@ -114,9 +114,9 @@ export function createEncoderLink({ transport, logbook, phone, faults }: LinkPar
         if (state().radio === 'on') faults.report(error, 'bluetooth');
       },
       onGiveUp(error) {
+        // A drop is reported already, and an encoder that is not there at launch is no fault.
+        if (asked && state().phase === 'connecting') faults.report(error, 'bluetooth');
         giveUp(error.trouble);
-        // An encoder that is not there when the app opens is no fault.
-        if (asked || error.trouble !== 'unreachable') faults.report(error, 'bluetooth');
       },
     });
   }

@@ -25,16 +25,20 @@ export function holdConnection(
   let lastError = new EncoderError('unreachable');
   let deadline = setTimeout(giveUp, patienceMs);
   let cancelStep: Unsubscribe;
+  let everUp = false;
 
   function attempt(): void {
     cancelStep = openWatched(target, {
       onUp() {
+        everUp = true;
         clearTimeout(deadline);
         events.onUp();
       },
       onFrame: events.onFrame,
       onDown(error, wasUp) {
         lastError = error;
+        // The wrong device, or the wrong identifiers, will be as wrong the next time.
+        if (!everUp && error.trouble === 'incompatible') return giveUp();
         const retry = setTimeout(attempt, BETWEEN_TRIES_MS);
         cancelStep = () => clearTimeout(retry);
         if (!wasUp) return;

@@ -16,9 +16,15 @@ export async function connectEncoder(page: Page) {
   await expectLinkUp(page);
 }
 
-/** Sends exactly these samples, at once. */
-export const sendTrace = (page: Page, { tMs, posUm }: Trace) =>
-  page.evaluate((trace) => window.tautline.encoder.play(trace, { atOnce: true }), { tMs, posUm });
+/** Sends exactly these samples, at once. With `thenDrop`, no frame follows until `restoreLink`. */
+export const sendTrace = (page: Page, { tMs, posUm }: Trace, { thenDrop = false } = {}) =>
+  page.evaluate(
+    async ({ trace, drops }) => {
+      await window.tautline.encoder.play(trace, { atOnce: true });
+      if (drops) window.tautline.encoder.setInRange(false);
+    },
+    { trace: { tMs, posUm }, drops: thenDrop },
+  );
 
 /** Sends the motions at once, with the bar still before and after each. */
 export const lift = (page: Page, ...motions: Motion[]) =>

@@ -60,7 +60,7 @@ test('review: a session of 30 sets draws only the sets in view', async ({ page }
   }).toPass();
 });
 
-test('review: an unfinished session can be read, but not taken apart', async ({ page }) => {
+test('review: an unfinished session is taken apart only once it is finished', async ({ page }) => {
   const sets = [{ loadKg: 60, mpvs: [1, 0.9] }];
   await openSeededSummary(page, { sessions: [{ ...WHO, sets, unfinished: true }] });
 
@@ -70,6 +70,13 @@ test('review: an unfinished session can be read, but not taken apart', async ({ 
   for (const name of [/^Split/, /^Move/, 'Delete set']) {
     await expect(button(page, name)).toBeDisabled();
   }
+  await button(page, 'Close').click();
+
+  await button(page, 'Finish').click();
+  await expect(button(page, 'Delete session')).toBeEnabled();
+  await correctSet(page, 1, 'Delete set');
+  await button(page, 'Delete').click();
+  await expect(text(page, 'No sessions yet')).toBeVisible();
 });
 
 test('review: a group’s summary leads to each athlete, an export and the next exercise', async ({

@@ -15,6 +15,8 @@ interface CurveChartProps {
   signal: Signal;
   phases: readonly Phase[];
   ink: ColourRole;
+  /** About this many values are marked on the axis. */
+  ticks: number;
   /** The place of the point under the cursor. Charts that share it move together. */
   cursor: SharedValue<number>;
 }
@@ -26,7 +28,14 @@ const Y_KEYS: 'value'[] = ['value'];
 const INSET = { top: 4, bottom: 4 };
 
 /** One signal against time, over its shaded phases. */
-export function CurveChart({ points, signal, phases, ink, cursor }: CurveChartProps): ReactElement {
+export function CurveChart({
+  points,
+  signal,
+  phases,
+  ink,
+  ticks,
+  cursor,
+}: CurveChartProps): ReactElement {
   const colours = useColours();
   const { width } = useWindowDimensions();
   const look = useChartLook(WIDEST_LABEL);
@@ -41,7 +50,7 @@ export function CurveChart({ points, signal, phases, ink, cursor }: CurveChartPr
       domain={{ y: axisRange(points, signal) }}
       domainPadding={INSET}
       xAxis={{ ...look.xAxis, tickCount: width < PAGE_WIDTH ? 3 : 7 }}
-      yAxis={[{ ...look.yAxis, tickCount: 3 }]}
+      yAxis={[{ ...look.yAxis, tickCount: ticks }]}
       customGestures={gesture}
       gestureHandlerConfig={{ touchAction: 'pan-y' }}
       onChartBoundsChange={setBounds}

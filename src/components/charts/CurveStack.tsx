@@ -52,6 +52,7 @@ export function CurveStack({ pair, signal, phases }: CurveStackProps): ReactElem
           signal={signal}
           phases={phases}
           ink="accent"
+          ticks={5}
           cursor={cursor}
         />
       </ChartFrame>
@@ -66,6 +67,7 @@ export function CurveStack({ pair, signal, phases }: CurveStackProps): ReactElem
           signal={POSITION}
           phases={phases}
           ink="text"
+          ticks={3}
           cursor={cursor}
         />
       </ChartFrame>

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Figure } from './FigureTiles';
-import { Txt } from './Txt';
+import { FigureText, type Reading } from './FigureText';
 import { PAGE_WIDTH, SPACE } from '@/theme';
 
 interface FigureGridProps {
-  figures: readonly Omit<Figure, 'icon'>[];
+  figures: readonly Reading[];
   /** The room that one figure needs. There are four to a row where they fit, and else two. */
   cellWidth: number;
 }
@@ -17,20 +16,14 @@ export function FigureGrid({ figures, cellWidth }: FigureGridProps): ReactElemen
   const share = room >= 4 * cellWidth * fontScale ? '25%' : '50%';
   return (
     <View style={styles.grid}>
-      {figures.map(({ label, value, unit }) => (
+      {figures.map((figure) => (
         <View
-          key={label}
+          key={figure.label}
           accessible
-          testID={`figure: ${label}`}
+          testID={`figure: ${figure.label}`}
           style={[styles.cell, { width: share }]}
         >
-          <Txt type="cardTitle" digits>
-            {value}
-            {unit ? <Txt type="caption" colour="muted">{` ${unit}`}</Txt> : null}
-          </Txt>
-          <Txt type="caption" colour="muted">
-            {label}
-          </Txt>
+          <FigureText type="cardTitle" {...figure} />
         </View>
       ))}
     </View>

@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ChoiceSheet, Pill } from '@/components/ui';
 import { useLogbook } from '@/state/useLogbook';
 
@@ -32,6 +33,7 @@ export function FilterPill({ of, chosen, onChange }: FilterPillProps): ReactElem
         label={label}
         on={chosen !== null}
         onPress={() => setOpen(true)}
+        style={styles.pill}
       />
       {open && (
         <ChoiceSheet
@@ -45,3 +47,7 @@ export function FilterPill({ of, chosen, onChange }: FilterPillProps): ReactElem
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pill: { maxWidth: '100%' },
+});

@@ -88,6 +88,8 @@ export interface Logbook {
     get(id: string): SessionWithSets | null;
     /** Newest first, and lazy: stopping early leaves older months unread. */
     scan(filter?: SessionFilter): Generator<SessionWithSets, void>;
+    /** Those who have such a session, the latest first. It reads no set. */
+    athleteIds(filter: SessionFilter): string[];
     /** Sessions that this phone began and has not finished. */
     unfinished(): Session[];
     /** Null again once a session that it covers changes. Setting it announces no change. */

@@ -1,5 +1,5 @@
 import type { Logbook } from './api';
-import { edit, removeSet, save } from './edits';
+import { amend, edit, removeSet, save } from './edits';
 import { rederive, renumber, repsOf, setsOf } from './figures';
 import { afterSetLeft, movesOf, setMoves } from './placing';
 import { datedId, dayOf, monthOf } from './store/layout';
@@ -64,7 +64,7 @@ export function createSets(store: Store): Logbook['sets'] {
         if (at < 1) return;
         const [setId, moves] = [idBeside(id), movesOf(store, id)];
         save(store, 'sets', { ...set, id: setId, startedAt: reps[at]!.recordedAt });
-        for (const rep of reps.slice(at)) edit(store, 'reps', rep.id, { setId });
+        for (const rep of reps.slice(at)) amend(store, 'reps', rep.id, { setId });
         setMoves(store, setId, moves);
         rederive(store, id);
         rederive(store, setId);

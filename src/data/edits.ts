@@ -1,5 +1,5 @@
 import { NEVER_SYNCED, type Entry } from './store/entry';
-import { isRoster, type Ref } from './store/kinds';
+import { isRoster, parentsOf, type Ref } from './store/kinds';
 import { SHELF } from './store/layout';
 import type { Store } from './store/store';
 import type { Kind, RecordOf } from '@/domain/records';
@@ -33,8 +33,11 @@ export function markUnsent(store: Store, ref: Ref): void {
 
 /** Stores a change made on this phone, for sync to send. */
 export function putLocal<K extends Kind>(store: Store, kind: K, entry: Entry<K>): void {
-  store.put(kind, entry);
-  markUnsent(store, { kind, id: entry.record.id });
+  const { id } = entry.record;
+  const before = store.records.entry(kind, id);
+  const placed = before && alters(parentsOf(before.record), parentsOf(entry.record));
+  store.put(kind, placed ? { ...entry, placedHere: true } : entry);
+  markUnsent(store, { kind, id });
 }
 
 /** Stores a new record, or a new version of one. */

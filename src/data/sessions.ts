@@ -25,6 +25,10 @@ export function createSessions(store: Store): Logbook['sessions'] {
         if (found) yield found;
       }
     },
+    athleteIds(filter) {
+      const ids = new Set([...calendar.sessions(filter)].map(({ athleteId }) => athleteId));
+      return [...ids].filter((id) => records.live('athletes', id));
+    },
     unfinished: () => store.unfinished.ids().flatMap((id) => get(id)?.session ?? []),
     digest: store.digests.of,
     saveNotes: (id, notes) => edit(store, 'sessions', id, { notes }),

@@ -133,7 +133,6 @@ export function actionsOn(
     split() {
       if (!set || reps.length < 2) return;
       attempt(() => before.sets.split(set.id, reps.at(-1)!.id));
-      noteEdit(reps.at(-1)!, phone.logbook.reps.get(reps.at(-1)!.id)!, 'userChoice');
       ledger.contest(reps.at(-1)!.id);
     },
     move() {

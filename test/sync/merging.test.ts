@@ -35,6 +35,17 @@ describe.each(MEETINGS)(
       expect((await meet()).sessions[0].notes).toBe('second');
     });
 
+    test('a split and a discard both stand', async () => {
+      const { logbook, other, meet, set, reps } = await twoPhones({}, meeting);
+      logbook.sets.split(set, reps[1]);
+      other.logbook.reps.choose(reps[2], 'discard');
+      const { sets } = await meet();
+      expect(logbook.sets.get(sets[1].id)!.reps).toMatchObject([
+        { id: reps[1], discarded: false },
+        { id: reps[2], discarded: true },
+      ]);
+    });
+
     test('a move takes the whole set, whatever another phone did to it', async () => {
       const { logbook, other, meet, b, pullUp, set, reps } = await twoPhones({}, meeting);
       const sessionId = logbook.sets.move(set, { athleteId: b, exerciseId: pullUp });

@@ -10,6 +10,8 @@ export interface Entry<K extends Kind = Kind> {
   sampleBytes: number;
   /** A set of which sync has brought no repetition yet. It is not shown. */
   hollow?: true;
+  /** A move or split on this phone gave it its parent, and the cloud has yet to hear of that. */
+  placedHere?: true;
 }
 
 export const NEVER_SYNCED = { moves: 0, revision: 0, sampleBytes: 0 };
@@ -20,6 +22,7 @@ function entrySchema<K extends Kind>(kind: K): z.ZodType<Entry<K>> {
     moves: z.number(),
     revision: z.number(),
     sampleBytes: z.number(),
+    placedHere: z.literal(true).optional(),
     hollow: z.literal(true).optional(),
   }) as z.ZodType<Entry<K>>;
 }

@@ -2,16 +2,29 @@ import { alters } from '../edits';
 import type { Entry } from '../store/entry';
 import { isRoster } from '../store/kinds';
 import type { Remote } from './documents';
-import type { Kind, LiftSet, RecordOf } from '@/domain/records';
+import type { Kind, RecordOf } from '@/domain/records';
 
 type AnyRecord = RecordOf[Kind];
 
-/** What moving a set decides. */
-function placeOf(record: AnyRecord): Partial<LiftSet> | { setId: string } {
+interface Merged {
+  entry: Entry;
+  /** There is still something to send. */
+  ahead: boolean;
+}
+
+/** What a move or a split decides. */
+function placeOf(record: AnyRecord): object {
   if ('setId' in record) return { setId: record.setId };
   if (!('sessionId' in record)) return {};
   const { sessionId, bodyMassKg, includeBodyMass } = record;
   return { sessionId, bodyMassKg, includeBodyMass };
+}
+
+/** A phone insists only on a place that it chose itself, since only then has it all the parents. */
+function keepsPlace(kind: Kind, local: Entry, remote: Remote): boolean {
+  if (local.moves !== remote.moves) return local.moves > remote.moves;
+  if (!local.placedHere) return false;
+  return kind === 'reps' || local.record.updatedAt > remote.record.updatedAt;
 }
 
 /** Ending a set or session is no edit, and no edit undoes it. */
@@ -21,14 +34,14 @@ function endingOf(record: AnyRecord, other: AnyRecord): object {
   return { endedAt: record.endedAt, ...('state' in record && { state: record.state }) };
 }
 
-/** The later edit, in the place where it was last moved to. The cloud wins a tie. */
+/** The later edit. The cloud wins a tie, and a marker leaves the phone's content until it is purged. */
 function contentOf(kind: Kind, local: Entry, remote: Remote): AnyRecord {
   if (remote.record.deleted) return local.record;
   const [mine, theirs] = [local.record, remote.record];
-  const edited = !(mine.deleted && isRoster(kind)) && mine.updatedAt > theirs.updatedAt;
+  const edited = mine.updatedAt > theirs.updatedAt && !(mine.deleted && isRoster(kind));
   const [later, earlier] = edited ? [mine, theirs] : [theirs, mine];
-  const placed = local.moves === remote.moves ? later : local.moves > remote.moves ? mine : theirs;
-  return { ...later, ...placeOf(placed), ...endingOf(earlier, later) } as AnyRecord;
+  const place = placeOf(keepsPlace(kind, local, remote) ? mine : theirs);
+  return { ...later, ...place, ...endingOf(earlier, later) };
 }
 
 function isDeleted(kind: Kind, local: Entry, remote: Remote): boolean {
@@ -39,22 +52,18 @@ function isDeleted(kind: Kind, local: Entry, remote: Remote): boolean {
   return !isRoster(kind) || gone.record.updatedAt >= live.record.updatedAt;
 }
 
-/** Merges the cloud's version into the phone's. `ahead` means that there is still something to send. */
-export function merge(
-  kind: Kind,
-  local: Entry,
-  remote: Remote,
-  unsent: boolean,
-): { entry: Entry; ahead: boolean } {
+/** Merges the cloud's version into the phone's, which may or may not have an unsent change. */
+export function merge(kind: Kind, local: Entry, remote: Remote, unsent: boolean): Merged {
   const moves = Math.max(local.moves, remote.moves);
   const isLater = local.record.updatedAt > remote.record.updatedAt;
   const { updatedAt } = (isLater ? local : remote).record;
   const deleted = unsent ? isDeleted(kind, local, remote) : remote.record.deleted;
+  const record = { ...contentOf(kind, local, remote), deleted, updatedAt };
   const differs = deleted
     ? !remote.record.deleted
     : isLater || (unsent && alters<object>(remote.record, local.record));
   return {
-    entry: { ...remote, moves, record: { ...contentOf(kind, local, remote), deleted, updatedAt } },
+    entry: { ...remote, record, moves, placedHere: keepsPlace(kind, local, remote) || undefined },
     ahead: differs || moves > remote.moves,
   };
 }

@@ -45,8 +45,9 @@ export function acknowledge(store: Store, parcel: Parcel): void {
   const { kind, id, entry: sent, sampleBytes } = parcel;
   const entry = store.records.entry(kind, id);
   if (!entry) return;
-  store.put(kind, { ...entry, revision: sent.revision + 1, sampleBytes });
   const changed = entry.moves !== sent.moves || alters(entry.record, sent.record);
+  const placedHere = changed ? entry.placedHere : undefined;
+  store.put(kind, { ...entry, revision: sent.revision + 1, sampleBytes, placedHere });
   store.unsent.mark(parcel, changed || samplesToSend(store, parcel) !== null);
   store.refused.mark(parcel, false);
   if (entry.record.deleted) store.unsettled.mark(parcel);

@@ -4,7 +4,7 @@ import { ENOUGH_LOADS } from './line';
 import { countLoads, pointsOf, wasLifted } from './points';
 
 /** Sessions within this many weeks may share one line. */
-export const PROFILE_WEEKS = 4;
+const PROFILE_WEEKS = 4;
 /** Training within this many weeks still says something about an athlete's present strength. */
 export const CURRENT_WEEKS = 12;
 

@@ -1,8 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { TrendPanel } from './TrendPanel';
-import { Pill } from '@/components/ui';
-import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
+import { ChoiceSheet, Pill } from '@/components/ui';
 import { countOf, formatVelocity } from '@/domain/format';
 import type { LoadTrend } from '@/domain/strength/trends';
 import { formatMass } from '@/domain/units';

@@ -17,7 +17,7 @@ export interface Picks {
 
 export const FIRST_PICKS: Picks = { switched: {}, listed: 3 };
 
-export interface ProfileSession {
+interface ProfileSession {
   id: string;
   startedAt: string;
   on: boolean;

@@ -23,10 +23,7 @@ export function readContenders(
   };
 
   const { from, hasOlder } = readPeriod(logbook, { exerciseId }, weeks);
-  const athleteIds = [
-    ...new Set(Array.from(sessions.scan({ exerciseId, from }), (s) => s.session.athleteId)),
-  ];
-  const contenders = athleteIds.flatMap((athleteId) => {
+  const contenders = sessions.athleteIds({ exerciseId, from }).flatMap((athleteId) => {
     const athlete = athletes.get(athleteId);
     if (!athlete || athlete.archived) return [];
     return [{ athlete, result: resultOf({ athleteId, exerciseId, from }) }];

@@ -24,6 +24,12 @@ function smoothStep(share: number): number {
   return x ** 3 * (10 - 15 * x + 6 * x * x);
 }
 
+/** Time as the drive has felt it: the integral of a force that builds up by a smooth step. */
+function drivenS(timeS: number): number {
+  const x = timeS / ONSET_S;
+  return ONSET_S * (x < 1 ? x ** 4 * (2.5 - 3 * x + x * x) : x - 0.5);
+}
+
 /** Integrates a velocity by Simpson's rule, and joins the steps with cubics. */
 function travelled(velocityAt: (timeS: number) => number, durationS: number): Motion['positionAt'] {
   const stepS = durationS / TABLE_STEPS;
@@ -46,9 +52,8 @@ function travelled(velocityAt: (timeS: number) => number, durationS: number): Mo
 export function humanRise({ distanceM, durationS, lateness, sticking = 0 }: RisePlan): Motion {
   const endS = durationS + FADE_AFTER_TOP_S;
   const heightAt = travelled((timeS) => {
-    const share = timeS / durationS;
+    const share = drivenS(timeS) / drivenS(durationS);
     return (
-      smoothStep(timeS / ONSET_S) *
       Math.sin(Math.PI * share ** lateness) *
       (1 - sticking * Math.exp(-(((share - 0.45) / 0.22) ** 2))) *
       smoothStep((endS - timeS) / (FADE_BEFORE_TOP_S + FADE_AFTER_TOP_S))

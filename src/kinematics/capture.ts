@@ -1,4 +1,4 @@
-import { type Descent, descentWith, leadsTo, loweringOf } from './counting/lowering';
+import { type Descent, descentBefore, descentWith, loweringOf } from './counting/lowering';
 import { measuresOf } from './signal/measures';
 import { phaseOf } from './signal/phase';
 import { heightOf, strokesIn } from './stream/strokes';
@@ -14,15 +14,16 @@ export function largestMovementIn(trace: Trace): Movement | null {
   const rises = strokes.filter(({ direction }) => direction === 1);
   for (const rise of rises.sort((a, b) => heightOf(b) - heightOf(a))) {
     const phase = phaseOf(cut(trace, rise), 1);
-    if (!phase || phase.signal.witnessedM <= 0) continue;
-    const descent = strokes
+    if (!phase) continue;
+    const latest = strokes
       .filter(({ direction, startMs }) => direction === -1 && startMs < rise.startMs)
       .reduce<Descent | null>((last, stroke) => descentWith(stroke, last, trace), null);
+    const descent = descentBefore(rise, latest);
     return {
       startMs: phase.startMs,
       endMs: phase.endMs,
       measures: measuresOf(phase),
-      lowering: descent && leadsTo(descent, rise) ? loweringOf(descent, phase) : null,
+      lowering: descent && loweringOf(descent, phase),
       hasGap: phase.hasGap || rise.isCutShort,
       extendsPrevious: false,
       trace,

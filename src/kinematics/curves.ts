@@ -5,7 +5,7 @@ import { GRID_MS, valueAt } from './signal/grid';
 import { lowPass } from './signal/lowPass';
 import { motionDuring } from './signal/measures';
 import { type Phase, phaseOf } from './signal/phase';
-import { narrowSmoothing } from './signal/smoothing';
+import { wideSmoothing } from './signal/smoothing';
 import { joined, strokesIn } from './stream/strokes';
 import { cut, type Span } from './trace';
 import type { Curves, Trace } from './types';
@@ -24,7 +24,8 @@ export function curvesOf(trace: Trace, lift: Span): Curves {
   const fitted = (startMs: number, endMs: number): Reader | null => {
     const signal = condition(cut(trace, { startMs, endMs }), 1);
     if (!signal) return null;
-    const smoothing = narrowSmoothing(signal, lift.endMs - lift.startMs);
+    const edgeAt = (ms: number) => ({ timeMs: ms - signal.originMs, kind: 'smooth' }) as const;
+    const smoothing = wideSmoothing(signal, edgeAt(lift.startMs), edgeAt(lift.endMs));
     return readerOf(signal, motionOf(lowPass(signal.readings, smoothing)));
   };
 

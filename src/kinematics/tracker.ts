@@ -1,6 +1,6 @@
 import { LAB_CAPTURE_LIMIT_MS, largestMovementIn } from './capture';
 import { MovementBuilder } from './counting/movements';
-import { periodOf } from './signal/sampleTimes';
+import { sampleRateOf } from './signal/sampleTimes';
 import { Clock } from './stream/clock';
 import { FRAME_BYTES, int32At, POSITION_OFFSET } from './stream/frames';
 import { SampleLog } from './stream/sampleLog';
@@ -44,8 +44,7 @@ export class MovementTracker {
   /** 0 until known. */
   get sampleRateHz(): number {
     const recent = cut(this.log.all(), { startMs: this.nowMs - RATE_WINDOW_MS, endMs: this.nowMs });
-    const periodMs = periodOf(recent.tMs);
-    return periodMs && 1000 / periodMs;
+    return sampleRateOf(recent);
   }
 
   /** Time since the first frame, on the clock of the movements and their traces. */

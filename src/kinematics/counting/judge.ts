@@ -1,25 +1,19 @@
 import type { StrayReason, Verdict } from '../types';
-import { areAlike, type Kind, kindOf, type Shape } from './shapes';
+import { areAlike, HANDLING_M, isRound, type Kind, kindOf, type Shape } from './shapes';
+import { RUN, usualRangeOf } from './usualRange';
 
-/**
- * The shares of the usual range between which a movement counts, and the say that each metre of it
- * has in what the usual range is. A shallow repetition is round, so it gets the most doubt's benefit.
- */
-const RULES: Record<Kind, { shortest: number; longest: number; say: number }> = {
-  round: { shortest: 0.45, longest: Infinity, say: 3 },
-  bare: { shortest: 0.6, longest: 1.4, say: 1 },
-  recoil: { shortest: 0.75, longest: 1.4, say: 0.25 },
+/** The shares of the usual range that count. A tired, shallow repetition is still a round one. */
+const COUNTED_SHARES: Record<Kind, { min: number; max: number }> = {
+  round: { min: 0.45, max: Infinity },
+  bare: { min: 0.6, max: 1.4 },
+  recoil: { min: 0.75, max: 1.4 },
 };
 
-/** History has the say of two bare movements, so it settles a tie but yields to a run of partials. */
-const HISTORY_SAY = 2;
+/** A run of partials among full repetitions counts down to this share. A walk-out bobs by less. */
+const LEAST_PARTIAL_SHARE = 1 / 3;
 
-/** Unracking, walking out and changing plates all move the bar by less than this. */
-const HANDLING_M = 0.25;
-
-/** Alike movements that prove a range: a pair if it is a likely one, or else one more. */
-const PROOF_OF_LIKELY = 2;
-const PROOF_OF_ANY = 3;
+/** On its own, a movement as small as an unrack has to match the usual range this closely. */
+const CLOSE_MATCH = 0.1;
 
 interface Judged extends Shape {
   userChoice: 'keep' | 'discard' | null;
@@ -37,72 +31,42 @@ export function judgeMovements(
   historyRangeM: number | null,
 ): Judgement {
   const voters = movements.filter(({ userChoice }) => userChoice !== 'discard');
-  const group = leadingGroup(voters, historyRangeM);
-  const ownM = medianDistance(group);
-  const isProven = ownM !== null && proves(group, ownM, historyRangeM);
-  const usualRangeM = isProven ? ownM : historyRangeM;
-  const rangeM = ownM !== null && outranksHistory(group, ownM) ? ownM : (usualRangeM ?? ownM);
+  const { rangeM, isProven } = usualRangeOf(voters, historyRangeM);
+  const rounds = voters.filter(isRound);
 
-  const fullRangesM = voters.filter(isRound).map(({ distanceM }) => distanceM);
-  if (historyRangeM !== null) fullRangesM.push(historyRangeM);
+  /** One set may mix full repetitions with deliberate partials. */
+  const isOfOtherRange = ({ distanceM }: Shape, usualM: number): boolean => {
+    const alike = rounds.filter((round) => areAlike(round.distanceM, distanceM));
+    if (distanceM > usualM) return alike.length > 0 || areAlike(distanceM, historyRangeM);
+    return alike.length >= RUN && distanceM >= LEAST_PARTIAL_SHARE * usualM;
+  };
+
   const verdicts = movements.map((movement): Verdict => {
-    const { distanceM, lowering, userChoice } = movement;
     if (rangeM === null) return { stray: null, settled: true };
     const reason = strayReason(movement, rangeM);
-    // A full repetition among partials is longer than they are, and still a repetition.
-    const isFull = distanceM > rangeM && fullRangesM.some((fullM) => areAlike(distanceM, fullM));
-    const isClear = reason !== null || isFull || lowering !== null || areAlike(distanceM, rangeM);
-    return { stray: isFull ? null : reason, settled: userChoice !== null || (isProven && isClear) };
+    const isClear =
+      reason !== null || movement.lowering !== null || areAlike(movement.distanceM, rangeM);
+    return {
+      stray: reason && !isOfOtherRange(movement, rangeM) ? reason : null,
+      settled: movement.userChoice !== null || (isProven && isClear),
+    };
   });
-  return { verdicts, usualRangeM };
+  return { verdicts, usualRangeM: isProven ? rangeM : historyRangeM };
 }
 
-/** Whether a movement on its own, such as one during a rest, is a repetition beyond doubt. */
+/** Whether a movement on its own, such as one during a rest, is clearly a repetition. */
 export function looksLikeRepetition(movement: Shape, usualRangeM: number | null): boolean {
   const { distanceM } = movement;
-  if (usualRangeM !== null && areAlike(distanceM, usualRangeM)) {
-    return distanceM >= HANDLING_M || isRound(movement);
+  const isLarge = distanceM >= HANDLING_M;
+  if (usualRangeM === null) return isLarge && kindOf(movement) !== 'recoil';
+  if (areAlike(distanceM, usualRangeM)) {
+    return isLarge || isRound(movement) || Math.abs(distanceM / usualRangeM - 1) <= CLOSE_MATCH;
   }
-  if (distanceM < HANDLING_M) return false;
-  if (usualRangeM === null) return kindOf(movement) !== 'recoil';
-  return isRound(movement) && strayReason(movement, usualRangeM) === null;
-}
-
-function isRound(movement: Shape): boolean {
-  return kindOf(movement) === 'round';
+  return isLarge && isRound(movement) && strayReason(movement, usualRangeM) === null;
 }
 
 function strayReason(movement: Shape, rangeM: number): StrayReason | null {
-  const { shortest, longest } = RULES[kindOf(movement)];
-  if (movement.distanceM < shortest * rangeM) return 'short';
-  return movement.distanceM > longest * rangeM ? 'long' : null;
-}
-
-/** The alike movements that together have the most say. Of only two movements, the longer. */
-function leadingGroup(movements: readonly Shape[], historyM: number | null): Shape[] {
-  const sayOf = (movement: Shape): number =>
-    movement.distanceM * (movements.length > 2 ? RULES[kindOf(movement)].say : 1);
-  let leader: Shape[] = [];
-  let mostSay = 0;
-  for (const { distanceM } of movements) {
-    const group = movements.filter((other) => areAlike(other.distanceM, distanceM));
-    const backing = historyM !== null && areAlike(distanceM, historyM) ? HISTORY_SAY * historyM : 0;
-    const say = group.reduce((sum, movement) => sum + sayOf(movement), backing);
-    if (say > mostSay) [leader, mostSay] = [group, say];
-  }
-  return leader;
-}
-
-function medianDistance(group: readonly Shape[]): number | null {
-  return group.map(({ distanceM }) => distanceM).sort((a, b) => a - b)[group.length >> 1] ?? null;
-}
-
-/** An unrack and a rerack are alike too, but they are small, and neither is round. */
-function outranksHistory(group: readonly Shape[], rangeM: number): boolean {
-  return group.length >= PROOF_OF_LIKELY && (rangeM >= HANDLING_M || group.some(isRound));
-}
-
-function proves(group: readonly Shape[], rangeM: number, historyM: number | null): boolean {
-  if (historyM !== null && areAlike(rangeM, historyM)) return true;
-  return group.length >= (rangeM >= HANDLING_M ? PROOF_OF_LIKELY : PROOF_OF_ANY);
+  const { min, max } = COUNTED_SHARES[kindOf(movement)];
+  if (movement.distanceM < min * rangeM) return 'short';
+  return movement.distanceM > max * rangeM ? 'long' : null;
 }

@@ -1,4 +1,3 @@
-import { LEAST_PART_M } from '../signal/edges';
 import { phaseOf } from '../signal/phase';
 import { heightOf, joined, type Stroke } from '../stream/strokes';
 import { concatenate, countBefore, cut, type Span } from '../trace';
@@ -7,6 +6,10 @@ import { DEEPEST_SAG_M, LONGEST_STALL_MS } from './stalls';
 
 /** After a longer wait the bar was put down, and the next lift is a fresh start. */
 const LONGEST_PAUSE_MS = 10_000;
+
+/** A descent under this share of a lift is its dip, or after a wait, the last bounce of a drop. */
+const DIP_SHARE = 0.5;
+const LONGEST_DIP_PAUSE_MS = 1000;
 
 /** A longer wait between the lowering and the lift is left out of the stored samples. */
 const LONGEST_STORED_WAIT_MS = 1000;
@@ -22,7 +25,7 @@ export interface Descent {
 export function descentWith(stroke: Stroke, last: Descent | null, log: Trace): Descent | null {
   if (heightOf(stroke) <= DEEPEST_SAG_M) return last;
   const timed = phaseOf(cut(log, stroke), -1);
-  if (!timed || timed.signal.witnessedM < LEAST_PART_M) return null;
+  if (!timed) return null;
   const topM = timed.signal.originM - timed.start.positionM;
   const phase = {
     startMs: timed.startMs,
@@ -38,16 +41,26 @@ export function descentWith(stroke: Stroke, last: Descent | null, log: Trace): D
 }
 
 /** Whether a stroke sets off soon after a descent, from where that ended. */
-export function leadsTo({ stroke }: Descent, next: Stroke, withinMs = LONGEST_PAUSE_MS): boolean {
+function leadsTo({ stroke }: Descent, next: Stroke, withinMs: number): boolean {
   return (
     next.startMs - stroke.endMs <= withinMs && Math.abs(next.fromM - stroke.toM) <= DEEPEST_SAG_M
   );
 }
 
+/** The descent, if it is this rise's lowering. */
+export function descentBefore(rise: Stroke, descent: Descent | null): Descent | null {
+  if (!descent) return null;
+  const isDip = heightOf(descent.stroke) < DIP_SHARE * heightOf(rise);
+  return leadsTo(descent, rise, isDip ? LONGEST_DIP_PAUSE_MS : LONGEST_PAUSE_MS) ? descent : null;
+}
+
+/** Further digits would depend on where the clock and the position happen to have their zero. */
+const toMillionths = (value: number): number => Math.round(value * 1e6) / 1e6;
+
 export function loweringOf({ phase }: Descent, lift: Span): Lowering {
-  const distanceM = phase.topM - phase.bottomM;
-  const durationS = (phase.endMs - phase.startMs) / 1000;
-  const pauseS = Math.max(0, lift.startMs - phase.endMs) / 1000;
+  const distanceM = toMillionths(phase.topM - phase.bottomM);
+  const durationS = toMillionths((phase.endMs - phase.startMs) / 1000);
+  const pauseS = toMillionths(Math.max(0, lift.startMs - phase.endMs) / 1000);
   return { distanceM, durationS, meanVelMs: distanceM / durationS, pauseS };
 }
 

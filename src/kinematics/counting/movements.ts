@@ -5,7 +5,7 @@ import { type Phase, phaseOf } from '../signal/phase';
 import { heightOf, joined, type Stroke } from '../stream/strokes';
 import { cut } from '../trace';
 import type { Movement, Trace } from '../types';
-import { type Descent, descentWith, leadsTo, loweringOf, samplesOf } from './lowering';
+import { type Descent, descentBefore, descentWith, loweringOf, samplesOf } from './lowering';
 import { resumes } from './stalls';
 
 /** A stroke is measured only if its rough size is within this factor of passing the filter. */
@@ -52,8 +52,7 @@ export class MovementBuilder {
     if (lift && resumes(lift.stroke, rise, { usualM, loweredM })) {
       return { ...lift, stroke: joined(lift.stroke, rise) };
     }
-    const own = descent && leadsTo(descent, rise) ? descent : null;
-    return { stroke: rise, descent: own, isReported: false };
+    return { stroke: rise, descent: descentBefore(rise, descent), isReported: false };
   }
 }
 
@@ -74,12 +73,11 @@ function movementOf({ stroke, descent, isReported }: Lift, log: Trace): Movement
 }
 
 /** Judged to the millimetre and the millisecond, so that a rise of exactly 0.10 m passes. */
-function passesFilter({ distanceM, startMs, endMs, signal }: Phase): boolean {
+function passesFilter({ distanceM, startMs, endMs }: Phase): boolean {
   const durationMs = Math.round(endMs - startMs);
   return (
     Math.round(distanceM * 1000) >= MIN_DISTANCE_M * 1000 &&
     durationMs >= MIN_DURATION_MS &&
-    durationMs <= MAX_DURATION_MS &&
-    signal.witnessedM >= LEAST_PART_M
+    durationMs <= MAX_DURATION_MS
   );
 }

@@ -6,6 +6,9 @@ export interface Shape {
   lowering: Lowering | null;
 }
 
+/** Unracking, walking out and changing plates all move the bar by less than this. */
+export const HANDLING_M = 0.25;
+
 /** Two distances are alike when the shorter is at least this share of the longer. */
 const ALIKE_SHARE = 0.78;
 
@@ -16,8 +19,8 @@ const HELD_PAUSE_S = 3.5;
 const FALL_VELOCITY_MS = 1;
 const RECOIL_PAUSE_S = 1;
 
-export function areAlike(oneM: number, otherM: number): boolean {
-  return Math.min(oneM, otherM) >= ALIKE_SHARE * Math.max(oneM, otherM);
+export function areAlike(oneM: number, otherM: number | null): boolean {
+  return otherM !== null && Math.min(oneM, otherM) >= ALIKE_SHARE * Math.max(oneM, otherM);
 }
 
 /**
@@ -32,4 +35,8 @@ export function kindOf({ distanceM, lowering }: Shape): Kind {
   if (areAlike(distanceM, lowering.distanceM)) return 'round';
   const fell = lowering.meanVelMs >= FALL_VELOCITY_MS && lowering.pauseS <= RECOIL_PAUSE_S;
   return fell && distanceM < lowering.distanceM ? 'recoil' : 'bare';
+}
+
+export function isRound(movement: Shape): boolean {
+  return kindOf(movement) === 'round';
 }

@@ -1,5 +1,5 @@
 import type { Trace } from '../types';
-import { type Coverage, coverageOf } from './gaps';
+import { type Coverage, coverageOf } from './coverage';
 import { MARGIN_NODES, nodeAt } from './grid';
 import { noiseOf } from './noise';
 import { poolFor, type Readings, readingsOf, type TimedSamples } from './readings';
@@ -28,14 +28,14 @@ export interface Conditioned extends Coverage {
 export function condition(trace: Trace, direction: 1 | -1): Conditioned | null {
   const periodMs = periodOf(trace.tMs);
   if (periodMs === 0) return null;
-  const times = sampleTimes(trace.tMs, periodMs);
+  const times = sampleTimes(trace, periodMs);
   const samples = { times, posUm: trace.posUm, scale: direction / 1e6, pool: poolFor(periodMs) };
   const readings = readingsOf(samples);
   if (readings.timeMs.length < FEWEST_READINGS) return null;
 
   const lengthMs = times[times.length - 1]!;
   return {
-    ...coverageOf(trace, periodMs),
+    ...coverageOf(trace, periodMs, direction),
     originMs: trace.tMs[0]!,
     originM: trace.posUm[0]! / 1e6,
     samples,

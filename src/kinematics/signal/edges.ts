@@ -5,6 +5,9 @@ import { crossingBefore, MARGIN_NODES, nodeAt, timeAt, valueAt } from './grid';
 /** A smaller rise beside a lift is the bar's whip or slack being taken up, and no part of it. */
 export const LEAST_PART_M = 0.04;
 
+/** A start that peters out within this distance was noise. */
+const FALSE_START_M = 0.002;
+
 /** The start or the end of a phase. */
 export interface Edge {
   timeMs: number;
@@ -14,6 +17,11 @@ export interface Edge {
    * dead: the velocity jumps. A smooth curve must not be drawn through the last two.
    */
   kind: 'smooth' | 'rest' | 'dead';
+}
+
+export interface Edges {
+  start: Edge;
+  end: Edge;
 }
 
 interface Run {
@@ -26,13 +34,15 @@ interface Run {
  * The concentric phase of a curve, timed between its nodes: from where the velocity passes
  * 0.05 m/s to where it is back at zero. A lift that stalls runs from its first part to its last.
  */
-export function edgesOf(curve: Float64Array, lengthMs: number): { start: Edge; end: Edge } | null {
+export function edgesOf(curve: Float64Array, lengthMs: number): Edges | null {
   const velocity = velocityOf(curve);
   const lastNode = Math.floor(nodeAt(lengthMs));
   const runs: Run[] = [];
   for (let node = MARGIN_NODES; node < lastNode; node += 1) {
     if (!(velocity[node]! > START_VELOCITY_MS)) continue;
     const from = node;
+    while (node < lastNode && velocity[node]! > START_VELOCITY_MS) node += 1;
+    if (curve[node]! - curve[from]! < FALSE_START_M) continue;
     while (node < lastNode && velocity[node]! > CREEP_VELOCITY_MS) node += 1;
     runs.push({ from, to: node, heightM: curve[node]! - curve[from]! });
   }

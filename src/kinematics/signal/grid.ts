@@ -3,7 +3,7 @@ export const GRID_MS = 5;
 export const GRID_S = GRID_MS / 1000;
 
 /** Nodes beyond the samples at each end, so that averages and differences need no special case. */
-export const MARGIN_NODES = 5;
+export const MARGIN_NODES = 6;
 
 /** The place on the grid, between nodes if need be, of a time in ms from the first sample. */
 export const nodeAt = (timeMs: number): number => timeMs / GRID_MS + MARGIN_NODES;

@@ -1,18 +1,19 @@
 import type { Span } from '../trace';
 import type { Trace } from '../types';
 import { condition, type Conditioned } from './condition';
-import { sharpEnd, sharpStart } from './corners';
-import { type Edge, edgesOf } from './edges';
+import { withCorners } from './corners';
+import { type Edges, edgesOf } from './edges';
 import { lowPass } from './lowPass';
 import { narrowSmoothing } from './smoothing';
 
 /** About how much of a stroke's time is the margin on either side of it. */
 const MARGINS_MS = 180;
 
+/** When the samples show less of the way than this, the position jumped and the bar did not move. */
+const LEAST_WITNESSED_SHARE = 0.1;
+
 /** A rise or a descent. Its span is on the trace's clock; its edges count from the first sample. */
-export interface Phase extends Span {
-  start: Edge;
-  end: Edge;
+export interface Phase extends Span, Edges {
   distanceM: number;
   hasGap: boolean;
   signal: Conditioned;
@@ -29,10 +30,10 @@ export function phaseOf(trace: Trace, direction: 1 | -1): Phase | null {
   const smooth = edgesOf(curve, lengthMs);
   if (!smooth) return null;
 
-  const start = sharpStart(signal, curve, smooth.start);
-  const end = sharpEnd(signal, curve, smooth.end);
+  const { start, end } = withCorners(smooth, signal, curve);
   const distanceM = end.positionM - start.positionM;
   if (!(end.timeMs > start.timeMs && distanceM > 0)) return null;
+  if (signal.witnessedM < LEAST_WITNESSED_SHARE * distanceM) return null;
 
   const startMs = signal.originMs + start.timeMs;
   const endMs = signal.originMs + end.timeMs;

@@ -4,6 +4,8 @@ import { GRID_MS } from './grid';
 /** A position that stays on one step says only that the bar is somewhere within that step. */
 export const HELD_WEIGHT = 0.015;
 
+const LONGEST_POOL_MS = 3 * GRID_MS;
+
 /** What the curve is fitted to: ms and metres from the first sample, and how far each is trusted. */
 export interface Readings {
   timeMs: Float64Array;
@@ -22,7 +24,7 @@ export interface TimedSamples {
 
 /** A fast encoder's samples are pooled to about one reading for each node of the grid. */
 export function poolFor(periodMs: number): number {
-  return Math.max(1, Math.floor(GRID_MS / periodMs + 0.1));
+  return Math.max(1, Math.floor(GRID_MS / periodMs + 0.4));
 }
 
 export function readingsOf(samples: TimedSamples): Readings {
@@ -58,7 +60,11 @@ function pooled({ times, posUm, scale, pool }: TimedSamples): Readings {
       sumUm += beforeUm + afterUm - 2 * originUm;
       beforeUm = afterUm;
     }
-    timeMs[place] = steps ? sumMs / steps / 2 : (times[from]! + times[to]!) / 2;
+    // A mean across lost frames would cut the corner of the bar's path.
+    const spansGap = times[to]! - times[from]! > LONGEST_POOL_MS;
+    if (spansGap) steps = 0;
+    const heldMs = spansGap ? times[to]! : (times[from]! + times[to]!) / 2;
+    timeMs[place] = steps ? sumMs / steps / 2 : heldMs;
     positionM[place] = (steps ? sumUm / steps / 2 : beforeUm - originUm) * scale;
     weight[place] = steps ? (to - from) ** 2 / (pool * steps) : HELD_WEIGHT;
   }

@@ -1,8 +1,16 @@
+import type { Trace } from '../types';
+
 /** Whole-millisecond stamps make a step look longer or shorter by anything under 1 ms. */
-const STAMP_SLACK_MS = 0.99;
+const ROUNDING_MS = 0.99;
 
 /** Rounding alone scatters stamps by 0.29 ms about a steady beat. More than this is real jitter. */
 const STEADY_SCATTER_MS = 0.36;
+
+/** This near to a period of 1 ms, a step of 0 or 2 ms may be rounding, or a repeat or a loss. */
+const NEAR_ONE_MS = 0.1;
+
+/** The bar's pace beside a step is read over this many samples on either side. */
+const BESIDE = 4;
 
 /** The mean time from one sample to the next, leaving out gaps. 0 when there is no telling. */
 export function periodOf(tMs: Int32Array): number {
@@ -10,7 +18,7 @@ export function periodOf(tMs: Int32Array): number {
   let steps = count - 1;
   let periodMs = steps > 0 ? (tMs[steps]! - tMs[0]!) / steps : 0;
   while (periodMs > 0) {
-    const longestMs = Math.max(periodMs + STAMP_SLACK_MS, periodMs * 1.5);
+    const longestMs = periodMs + Math.max(ROUNDING_MS, periodMs / 2);
     let sumMs = 0;
     let kept = 0;
     for (let at = 1, lastMs = tMs[0]!; at < count; at += 1) {
@@ -27,21 +35,29 @@ export function periodOf(tMs: Int32Array): number {
   return periodMs;
 }
 
+/** The encoder's own rate, whatever was lost on the way. 0 when there is no telling. */
+export function sampleRateOf(trace: Trace): number {
+  const periodMs = periodOf(trace.tMs);
+  return periodMs && 1000 / (slipEvidence(trace, periodMs) < 0 ? 1 : periodMs);
+}
+
 /**
- * When each sample was taken, in ms from the first stamp. At 120 Hz the stamps step by 8 or 9 ms,
- * which would read as a 12% ripple in velocity. So a line is fitted through them, and its times are
- * used if rounding explains all that is left over.
+ * When each sample was taken, in ms from the first. At 120 Hz the stamps step by 8 or 9 ms, which
+ * would read as a 12% ripple in velocity. So a line is fitted through them, and its times are used
+ * if rounding explains all that is left over.
  */
-export function sampleTimes(tMs: Int32Array, periodMs: number): Float64Array {
+export function sampleTimes(trace: Trace, periodMs: number): Float64Array {
+  const { tMs } = trace;
   const count = tMs.length;
   const firstMs = tMs[0]!;
+  const slips = slipEvidence(trace, periodMs) > 0;
   const times = new Float64Array(count);
   let [beat, lastMs, sumB, sumT, sumBB, sumBT, sumTT] = [0, 0, 0, 0, 0, 0, 0];
   for (let at = 1; at < count; at += 1) {
     const stampMs = tMs[at]! - firstMs;
-    const overMs = stampMs - lastMs - periodMs;
-    const isOneBeat = overMs < STAMP_SLACK_MS && overMs > -STAMP_SLACK_MS;
-    beat += isOneBeat ? 1 : 1 + Math.round(overMs / periodMs);
+    const stepMs = stampMs - lastMs;
+    const isOneBeat = slips ? stepMs <= 2 : Math.abs(stepMs - periodMs) < ROUNDING_MS;
+    beat += isOneBeat ? 1 : Math.round(stepMs / periodMs);
     times[at] = beat;
     lastMs = stampMs;
     sumB += beat;
@@ -54,7 +70,26 @@ export function sampleTimes(tMs: Int32Array, periodMs: number): Float64Array {
   const beatMs = covariance / (sumBB - (sumB * sumB) / count);
   const variance = (sumTT - (sumT * sumT) / count - beatMs * covariance) / count;
 
-  if (variance < STEADY_SCATTER_MS ** 2) for (let at = 1; at < count; at += 1) times[at]! *= beatMs;
-  else for (let at = 1; at < count; at += 1) times[at] = tMs[at]! - firstMs;
+  const isSteady = variance < STEADY_SCATTER_MS ** 2;
+  for (let at = 1; at < count; at += 1) {
+    times[at] = isSteady ? times[at]! * beatMs : tMs[at]! - firstMs;
+  }
   return times;
+}
+
+/**
+ * Positive when the bar keeps its pace through steps of 0 and 2 ms, so that only the stamps slip.
+ * Negative when it follows them, so that frames were repeated or lost.
+ */
+function slipEvidence({ tMs, posUm }: Trace, periodMs: number): number {
+  if (Math.abs(periodMs - 1) > NEAR_ONE_MS) return 0;
+  let evidence = 0;
+  for (let at = BESIDE + 1, last = tMs.length - BESIDE; at < last; at += 1) {
+    const stepMs = tMs[at]! - tMs[at - 1]!;
+    if (stepMs !== 0 && stepMs !== 2) continue;
+    const stepUm = posUm[at]! - posUm[at - 1]!;
+    const paceUm = (posUm[at + BESIDE]! - posUm[at - 1 - BESIDE]! - stepUm) / (2 * BESIDE);
+    evidence += (stepUm - paceUm * stepMs) ** 2 - (stepUm - paceUm) ** 2;
+  }
+  return evidence;
 }

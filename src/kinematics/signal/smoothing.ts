@@ -3,6 +3,8 @@ import type { Edge } from './edges';
 import { GRID_MS, nodeAt } from './grid';
 import { stiffnessFor } from './lowPass';
 
+type Moment = Pick<Edge, 'timeMs' | 'kind'>;
+
 /** A cutoff for a lift of one second, and the power of the lift's tempo by which it rises. */
 interface Cutoff {
   hz: number;
@@ -13,7 +15,7 @@ interface Cutoff {
 /** The bar sets off and stops within a few hundredths of a second, however slow the lift. */
 const FOR_EDGES: Cutoff = { hz: 18, byTempo: 0.3 };
 /** A velocity peak is broad, and the broader the slower the lift. */
-const FOR_PEAKS: Cutoff = { hz: 8, byTempo: 0.5 };
+const FOR_PEAKS: Cutoff = { hz: 8.5, byTempo: 0.5 };
 /** Peak acceleration comes just after the start, and suffers more from noise than an edge does. */
 const AT_START: Cutoff = { hz: 14, byTempo: 0.3 };
 /** Beside a dead edge the fit has readings on one side only, and would chase their noise. */
@@ -54,7 +56,7 @@ export function narrowSmoothing(signal: Conditioned, durationMs: number): Float6
 }
 
 /** The stiffness at each node for finding the peaks: wide in the middle, and to suit each edge. */
-export function wideSmoothing(signal: Conditioned, start: Edge, end: Edge): Float64Array {
+export function wideSmoothing(signal: Conditioned, start: Moment, end: Moment): Float64Array {
   const tempo = tempoOf(end.timeMs - start.timeMs);
   const wide = stiffnessOf(FOR_PEAKS, tempo, signal);
   const stiffness = new Float64Array(signal.nodeCount).fill(wide);

@@ -16,7 +16,8 @@ export class Clock {
   nowMs = 0;
   private newestStamp: number | null = null;
   private mayRestart = false;
-  private leap: { stamp: number; posUm: number } | null = null;
+  /** A stamp that waits to be confirmed, with its one or, at 2000 Hz, two samples. */
+  private leap: { stamp: number; positionsUm: number[] } | null = null;
 
   constructor(private readonly sink: SampleSink) {}
 
@@ -48,14 +49,15 @@ export class Clock {
 
   private addAfterLeap(stamp: number, posUm: number): void {
     const { leap } = this;
-    const sinceLeapMs = leap ? Math.abs((stamp - leap.stamp) | 0) : 0;
-    if (!leap || sinceLeapMs === 0 || sinceLeapMs > TRUSTED_STEP_MS) {
-      this.leap = { stamp, posUm };
-      return;
+    if (!leap || Math.abs((stamp - leap.stamp) | 0) > TRUSTED_STEP_MS) {
+      this.leap = { stamp, positionsUm: [posUm] };
+    } else if (stamp === leap.stamp) {
+      leap.positionsUm[1] = posUm;
+    } else {
+      this.leapTo(leap.stamp);
+      for (const waitingUm of leap.positionsUm) this.add(leap.stamp, waitingUm);
+      this.add(stamp, posUm);
     }
-    this.leapTo(leap.stamp);
-    this.add(leap.stamp, leap.posUm);
-    this.add(stamp, posUm);
   }
 
   private leapTo(stamp: number): void {

@@ -16,6 +16,8 @@ const CLEARLY = 3;
 /** A spike is one wrong sample. A shift moves every later sample too, as re-zeroing does. */
 type Glitch = { kind: 'spike' } | { kind: 'shift'; byUm: number };
 
+const allowedUm = (afterMs: number): number => SCATTER_UM + (HARDEST_TURN * afterMs * afterMs) / 2;
+
 /**
  * Judges a sample by those before it and the one after it. After a spike the bar is back on its
  * course, after a shift it runs beside it, and after a real impact it draws ever further away.
@@ -34,13 +36,18 @@ export function glitchAt(tMs: Int32Array, posUm: Int32Array, at: number): Glitch
   const heading = (lastUm - posUm[from]!) / Math.max(1, lastMs - tMs[from]!);
   const stepMs = tMs[at]! - lastMs;
   const offUm = stepUm - heading * stepMs;
-  const nextOffUm = posUm[at + 1]! - lastUm - heading * (tMs[at + 1]! - lastMs);
+  const nextMs = tMs[at + 1]! - lastMs;
+  const nextOffUm = posUm[at + 1]! - lastUm - heading * nextMs;
 
   const sizeUm = Math.abs(offUm);
-  const allowedUm = SCATTER_UM + (HARDEST_TURN * stepMs * stepMs) / 2;
-  if (sizeUm <= allowedUm) return null;
-  if (sizeUm > CLEARLY * Math.abs(nextOffUm - offUm)) {
-    return sizeUm > CLEARLY * allowedUm ? { kind: 'shift', byUm: Math.round(offUm) } : null;
+  if (sizeUm <= allowedUm(stepMs)) return null;
+  const driftUm = Math.abs(nextOffUm - offUm);
+  if (driftUm <= allowedUm(nextMs) && sizeUm > CLEARLY * Math.max(driftUm, allowedUm(stepMs))) {
+    // With no frame lost, the true step lies midway between the steps on either side.
+    const isEven =
+      Math.abs(nextMs - 2 * stepMs) <= 1 && Math.abs(lastMs - tMs[last - 1]! - stepMs) <= 1;
+    const midwayOffUm = (bendUm + stepUm - (posUm[at + 1]! - posUm[at]!)) / 2;
+    return { kind: 'shift', byUm: Math.round(last > 0 && isEven ? midwayOffUm : offUm) };
   }
   const impossible = Math.abs(stepUm) > IMPOSSIBLE_UM_PER_MS * Math.max(1, stepMs);
   return impossible || sizeUm > CLEARLY * Math.abs(nextOffUm) ? { kind: 'spike' } : null;

@@ -24,6 +24,7 @@ export class SampleLog {
   private posUm: Int32Array = new Int32Array(FIRST_CAPACITY);
   private count = 0;
   private vettedCount = 0;
+  private lastCameLate = false;
   /** The sum of the encoder's re-zeroings, taken out so that the bar's path stays unbroken. */
   private shiftUm = 0;
 
@@ -47,6 +48,7 @@ export class SampleLog {
       tMs[count] = timeMs;
       posUm[count] = positionUm;
       this.count = count + 1;
+      this.lastCameLate = false;
     } else this.insert(timeMs, positionUm);
 
     while (this.vettedCount < this.count - 1) {
@@ -70,11 +72,14 @@ export class SampleLog {
     let first = at;
     while (first > 0 && tMs[first - 1] === timeMs) first -= 1;
 
+    const isResent = at < count || this.lastCameLate;
+    this.lastCameLate = at < count;
     if (first < at) {
       // Only an encoder that fills every millisecond has two samples to one stamp.
-      const fillsEveryMs = first === 0 || tMs[first - 1] === timeMs - 1;
+      const fillsEveryMs =
+        first < 2 || tMs[first - 1]! - tMs[first - 2]! <= 1 || tMs[first - 1] === timeMs - 1;
       if (!fillsEveryMs || at - first >= MOST_PER_STAMP) return;
-      if (at < count && posUm.subarray(first, at).includes(positionUm)) return;
+      if (isResent && posUm.subarray(first, at).includes(positionUm)) return;
     }
     this.moveTail(at, at + 1);
     tMs[at] = timeMs;

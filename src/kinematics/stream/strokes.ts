@@ -17,13 +17,14 @@ const OUTAGE_MS = 2000;
 /** The samples around one unbroken movement up (1) or down (-1), roughly found. */
 export interface Stroke extends Span {
   direction: 1 | -1;
+  /** Its two extremes. */
   fromM: number;
   toM: number;
   /** An outage hid its start or its end. */
   isCutShort: boolean;
 }
 
-interface OpenStroke extends Omit<Stroke, 'endMs' | 'toM'> {
+interface OpenStroke extends Omit<Stroke, 'endMs'> {
   stoppedMs: number | null;
 }
 
@@ -70,15 +71,16 @@ export class StrokeFinder {
     while (from > 0 && tMs[from]! > baselineMs) from -= 1;
     this.lag = at - from;
     const fromMs = tMs[from]!;
-    const fromUm = posUm[from]!;
-    const velocity = (positionUm - fromUm) / (timeMs - fromMs) / 1000;
+    const velocity = (positionUm - posUm[from]!) / (timeMs - fromMs) / 1000;
 
     if (this.awaitsRest) this.awaitsRest = velocity > CREEP_VELOCITY_MS;
     else if (this.rise) this.follow(this.rise, velocity);
-    else if (velocity > START_VELOCITY_MS) this.rise = this.open(1, fromMs, fromUm);
+    else if (velocity > START_VELOCITY_MS)
+      this.rise = this.open(1, fromMs, posUm.subarray(from, at));
 
     if (this.descent) this.follow(this.descent, -velocity);
-    else if (-velocity > START_VELOCITY_MS) this.descent = this.open(-1, fromMs, fromUm);
+    else if (-velocity > START_VELOCITY_MS)
+      this.descent = this.open(-1, fromMs, posUm.subarray(from, at));
   }
 
   /** Closes whatever is under way at the last sample read. */
@@ -94,25 +96,29 @@ export class StrokeFinder {
     this.lastMs = -Infinity;
   }
 
-  private open(direction: 1 | -1, fromMs: number, fromUm: number): OpenStroke {
+  private open(direction: 1 | -1, fromMs: number, baseline: Int32Array): OpenStroke {
+    const fromM = (direction === 1 ? Math.min : Math.max)(...baseline) / 1e6;
     const isCutShort = this.followsOutage && fromMs === this.heardFromMs;
     return {
       direction,
       startMs: fromMs - LEAD_MS,
-      fromM: fromUm / 1e6,
+      fromM,
+      toM: this.lastUm / 1e6,
       isCutShort,
       stoppedMs: null,
     };
   }
 
   private follow(stroke: OpenStroke, speed: number): void {
+    const nowM = this.lastUm / 1e6;
+    if ((nowM - stroke.toM) * stroke.direction > 0) stroke.toM = nowM;
     if (speed > START_VELOCITY_MS) stroke.stoppedMs = null;
     else if (stroke.stoppedMs === null) {
       if (speed <= CREEP_VELOCITY_MS) stroke.stoppedMs = this.lastMs;
     } else if (this.lastMs - stroke.stoppedMs >= SETTLE_MS) this.close(stroke);
   }
 
-  private close({ direction, startMs, fromM, isCutShort }: OpenStroke): void {
+  private close({ direction, startMs, fromM, toM, isCutShort }: OpenStroke): void {
     if (direction === 1) this.rise = null;
     else this.descent = null;
     this.onStroke({
@@ -120,7 +126,7 @@ export class StrokeFinder {
       startMs,
       endMs: this.lastMs,
       fromM,
-      toM: this.lastUm / 1e6,
+      toM,
       isCutShort,
     });
   }

@@ -14,7 +14,12 @@ const READY = 'emulators-ready';
  */
 const WAIT_FOR_PARENT = `node -e "console.error('${READY}'); process.stdin.resume()"`;
 
-export interface Emulators {
+const FOR_A_BUSY_MACHINE = {
+  FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+};
+
+interface Emulators {
   stop(): Promise<void>;
 }
 
@@ -40,7 +45,7 @@ export async function startEmulators(): Promise<Emulators> {
     {
       stdio: ['pipe', log, 'pipe'],
       detached: true,
-      env: { ...process.env, ...offTheNetwork(), FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+      env: { ...process.env, ...offTheNetwork(), ...FOR_A_BUSY_MACHINE },
     },
   );
   closeSync(log);

@@ -14,13 +14,12 @@ export function ChoicePage({ email }: { email: string }): ReactElement {
 
   const adopting = useStep(adoptRecords, {
     title: 'Add the data to this account?',
-    message: `Everything on this phone is uploaded to ${email}. The other account keeps its copy.`,
+    message: `Everything on this phone is uploaded to ${email}. The other account is not changed.`,
     yes: 'Add and sync',
   });
+  const unsent = pending > 0 ? ` ${countOf(pending, 'change')} never reached it.` : '';
   const erasing = useEraseStep(
-    pending > 0
-      ? `${countOf(pending, 'change')} and any raw samples that never reached the other account will be lost for good.`
-      : 'The other account keeps its copy. Raw samples that were never synced are lost for good.',
+    `Whatever is not in the other account’s cloud, raw samples included, is lost for good.${unsent}`,
   );
   const leaving = useStep(signOut, {
     title: 'Sign out?',

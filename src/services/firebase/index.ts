@@ -1,8 +1,9 @@
 import { initializeApp } from 'firebase/app';
-import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
+import { initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 import { createNetwork } from '../network';
+import { persistenceIn } from './persistence';
 import { createServers } from './servers';
 import type { Backend } from '@/ports/backend';
 import type { Storage } from '@/ports/storage';
@@ -14,14 +15,8 @@ export function createFirebaseBackend(storage: Storage): Backend | null {
   if (!apiKey || !projectId) return null;
 
   const app = initializeApp({ apiKey, projectId });
-  const signIn = storage.open('sign-in');
-  const persistence = getReactNativePersistence({
-    getItem: async (key) => signIn.getText(key) ?? null,
-    setItem: async (key, value) => signIn.set(key, value),
-    removeItem: async (key) => signIn.remove(key),
-  });
   const servers = createServers({
-    auth: initializeAuth(app, { persistence }),
+    auth: initializeAuth(app, { persistence: persistenceIn(storage) }),
     firestore: getFirestore(app),
     functions: getFunctions(app),
   });

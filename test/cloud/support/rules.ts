@@ -4,7 +4,7 @@ import { Bytes, serverTimestamp, setLogLevel } from 'firebase/firestore';
 import { EMULATORS, PROJECT_ID } from '../../../dev/firebase/project';
 import { createMemoryLogbook } from '../../../dev/storage/memoryLogbook';
 import { seedLogbook } from '../../../dev/storage/seed';
-import { CLOUD_FORMAT } from '@/ports/cloud';
+import { marker } from './writes';
 
 /** Firestore as each kind of caller sees it. The owner's account is new to each test file. */
 export function setUpCallers() {
@@ -56,8 +56,6 @@ function recordOneOfEach() {
 
 export const RECORDS = recordOneOfEach();
 
-const STAMP = { format: CLOUD_FORMAT, revision: 1, moves: 0, sampleBytes: 0 };
-
 export const liveDocument = (kind, id, change = {}) => ({
   ...RECORDS[kind],
   ...markerDocument(id),
@@ -66,10 +64,7 @@ export const liveDocument = (kind, id, change = {}) => ({
 });
 
 export const markerDocument = (id, change = {}) => ({
-  ...STAMP,
-  id,
-  updatedAt: '2026-03-02T10:00:00.000Z',
-  deleted: true,
+  ...marker(id),
   syncedAt: serverTimestamp(),
   ...change,
 });

@@ -1,7 +1,7 @@
 import { pause, sample, sequence, steadyRise, stroke } from '../../dev/lifts';
 import { button, expect, expectAccessible, field, launch, seed, test, text } from './support/app';
 import { dropLink, lift, liftAt, restoreLink, sendTrace, setBluetooth } from './support/encoder';
-import { live, ONE_LIFTER, openSetup, startSet } from './support/training';
+import { finishSession, live, ONE_LIFTER, openSetup, startSet } from './support/training';
 
 test('check 2: with Bluetooth off, Session setup asks to connect and cannot start', async ({
   page,
@@ -96,6 +96,9 @@ test('the session in progress outlives a screen that throws', async ({ page }) =
   await button(page, 'Back to the session').click();
   await expect(live(page, 'Reps')).toHaveText('2');
   await expect(live(page, 'Loss')).toHaveText('10%');
+  await finishSession(page);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('tab', { name: 'Athletes' })).toBeVisible();
 });
 
 test('access: the Encoder screen, from a refused permission to forgetting', async ({ page }) => {

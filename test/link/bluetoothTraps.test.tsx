@@ -1,5 +1,7 @@
 import { PermissionsAndroid } from 'react-native';
 import { SCRIPTED } from '../../dev/encoder/scriptedEncoder';
+import { openGym } from '../../dev/gym';
+import { pause, repetition, sample, sequence, toFrames } from '../../dev/lifts';
 import { nativeError } from './support/fakeBlePlx';
 import { bleRig, listenTo, pass } from './support/rigs';
 
@@ -78,6 +80,27 @@ it.each(['ios', 'android'] as const)(
     expect(rig.faults.report).not.toHaveBeenCalled();
   },
 );
+
+it('notifications that come late, in bursts, swapped or never still give the repetition', async () => {
+  const rig = bleRig('android');
+  await connect(rig);
+  rig.encoder.mute();
+  const gym = openGym();
+  gym.begin();
+  rig.transport.onFrame(gym.feed);
+
+  const lift = sequence(pause(0.5), repetition({ mpvMs: 0.7, distanceM: 0.5 }), pause(0.5));
+  const frames = toFrames(sample(lift));
+  for (let sent = 0; sent < frames.length / 16; sent += 1) {
+    const place = sent % 6 < 2 ? sent ^ 1 : sent;
+    if (sent % 11 !== 4) rig.native.notifyFrames(frames.subarray(place * 16, place * 16 + 16));
+    if (sent % 25 === 0) await pass(500);
+  }
+  await pass();
+  expect(gym.training.store.getState().live.reps).toMatchObject([
+    { meanPropVelMs: expect.closeTo(0.7, 2), distanceM: expect.closeTo(0.5, 2) },
+  ]);
+});
 
 it('no null argument reaches iOS in a scan, a connection or a monitor', async () => {
   const rig = bleRig('ios');

@@ -11,10 +11,11 @@ import { formatDay, formatTimeOfDay } from '@/domain/format';
 import { useLink } from '@/state/link/useLink';
 import { useServices } from '@/state/services';
 
-export function DeviceOptions(): ReactElement {
+/** `choosing` is true while the list of nearby encoders is shown. */
+export function DeviceOptions({ choosing }: { choosing: boolean }): ReactElement {
   const { link } = useServices();
   const ask = useAsk();
-  const { device, phase, overhead, enteredIds } = useLink();
+  const { device, remembered, phase, overhead, enteredIds } = useLink();
   const builtIn = link.builtInIds ? 'Built in' : 'None';
 
   async function forget(): Promise<void> {
@@ -49,10 +50,12 @@ export function DeviceOptions(): ReactElement {
           onPress={() => router.push('/device-identifiers')}
         />
       </RowGroup>
-      {device?.lastConnectedAt && (
+      {device && !choosing && (
         <RowGroup label="This encoder">
-          <ItemRow icon={Cpu} title="Firmware" value={device.firmware || 'Not reported'} />
-          {phase !== 'connected' && (
+          {device.lastConnectedAt && (
+            <ItemRow icon={Cpu} title="Firmware" value={device.firmware || 'Not reported'} />
+          )}
+          {device.lastConnectedAt && phase !== 'connected' && (
             <ItemRow
               icon={Clock}
               title="Last connected"
@@ -60,13 +63,15 @@ export function DeviceOptions(): ReactElement {
             />
           )}
           <ItemRow icon={BluetoothSearching} title="Use another encoder" onPress={chooseAnother} />
-          <ItemRow
-            danger
-            icon={Unlink}
-            title="Forget this encoder"
-            trailing={null}
-            onPress={forget}
-          />
+          {device.id === remembered?.id && (
+            <ItemRow
+              danger
+              icon={Unlink}
+              title="Forget this encoder"
+              trailing={null}
+              onPress={forget}
+            />
+          )}
         </RowGroup>
       )}
     </>

@@ -56,7 +56,7 @@ export function DeviceScreen(): ReactElement {
         />
       )}
       <NearbyEncoders scan={scan} onChoose={link.connect} />
-      <DeviceOptions />
+      <DeviceOptions choosing={choosing} />
     </Page>
   );
 }

@@ -16,9 +16,9 @@ export function RecoveryScreen({ error, retry }: ErrorBoundaryProps): ReactEleme
   const running = useStore(training.store, (state) => state.running);
   useEffect(() => faults.report(error, 'screen'), [error, faults]);
 
-  async function reopen(route: '/' | '/training'): Promise<void> {
+  async function reopen(): Promise<void> {
     await retry();
-    router.dismissTo(route);
+    router.dismissTo('/');
   }
 
   return (
@@ -34,12 +34,13 @@ export function RecoveryScreen({ error, retry }: ErrorBoundaryProps): ReactEleme
               : 'Everything that you have saved is safe.'
           }
         >
-          {running && <Button label="Back to the session" onPress={() => reopen('/training')} />}
-          <Button
-            kind={running ? 'plain' : 'main'}
-            label="Go to Athletes"
-            onPress={() => reopen('/')}
-          />
+          {running && (
+            <Button
+              label="Back to the session"
+              onPress={() => reopen().then(() => router.navigate('/training'))}
+            />
+          )}
+          <Button kind={running ? 'plain' : 'main'} label="Go to Athletes" onPress={reopen} />
         </Blank>
       </ScrollView>
     </SafeAreaView>

@@ -45,7 +45,7 @@ it('sends each error with the app version, and none of what a user typed or lift
   const thrown = [
     new EncoderError('dropped', 'dropped/201/8'),
     new Error(`Could not write file:///cache/${NAME}.csv`, { cause: new Error(EMAIL) }),
-    new Error(`Invalid record\n${NOTE}\n${EMAIL}\n${EMAIL}/inbox:1:2\n${SAMPLES}`),
+    new Error(`Invalid record\n${NOTE}\n${EMAIL}\n${EMAIL}/inbox:${SAMPLES.join(':')}\n${SAMPLES}`),
     Object.assign(new Error('Sign-in failed'), { name: NAME, customData: { email: EMAIL } }),
     { name: NAME, notes: NOTE, message: EMAIL, posUm: SAMPLES },
     NAME,

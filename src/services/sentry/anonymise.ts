@@ -42,7 +42,9 @@ function anonymiseException({
     value: plainWordsOf(value),
     mechanism: mechanism && { ...mechanism, data: undefined },
     stacktrace: stacktrace && {
-      frames: stacktrace.frames?.map((frame) => anonymiseFrame(frame, value)),
+      frames: stacktrace.frames
+        ?.filter(({ lineno, colno }) => !value.includes(`${lineno}:${colno}`))
+        .map((frame) => anonymiseFrame(frame, value)),
     },
   };
 }
@@ -52,7 +54,7 @@ function codeOf(error: unknown): string | undefined {
   return ERROR_CODE.test(code) ? code : undefined;
 }
 
-/** Builds the report anew from the fields named here, so whatever else the SDK gathered stays. */
+/** Builds the report anew from the fields named here, so nothing else that the SDK gathered is sent. */
 export function anonymise(event: ErrorEvent, hint: { originalException?: unknown }): ErrorEvent {
   const { type, event_id, timestamp, level, platform, release, environment, sdk, debug_meta } =
     event;

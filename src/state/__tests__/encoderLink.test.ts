@@ -1,5 +1,6 @@
 import { createScriptedEncoder, SCRIPTED } from '../../../dev/encoder/scriptedEncoder';
 import { createMemoryLogbook } from '../../../dev/storage/memoryLogbook';
+import { twoPhones } from '../../../test/sync/trainedPhone';
 import { createEncoderLink } from '../link/encoderLink';
 import { createChannel } from '@/ports/channel';
 
@@ -70,6 +71,17 @@ it('does not undo a chosen disconnect, now or at the next launch', async () => {
   expect([state().phase, next.state().phase]).toEqual(['disconnected', 'disconnected']);
   expect(onBreak).toHaveBeenCalledTimes(1);
   expect(reported).toEqual([]);
+});
+
+it('keeps the encoder out of sync, since its id means nothing to another phone', async () => {
+  const { logbook, other, cloud, meet } = await twoPhones();
+  cloud.takeCounts();
+  launch(logbook).link.connect(SCRIPTED);
+  await pass();
+  await meet();
+  expect(cloud.takeCounts().writes).toBe(0);
+  expect(launch(logbook).state().device.id).toBe(SCRIPTED.id);
+  expect(launch(other.logbook).state().device).toBeNull();
 });
 
 it('knows no encoder after forgetting it', async () => {

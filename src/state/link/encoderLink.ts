@@ -140,7 +140,7 @@ export function createEncoderLink({ transport, logbook, phone, faults }: LinkPar
   phone.onForeground((inFront) => {
     if (!inFront) return;
     // Timers stood still while the app was away, so reconnecting gets its full time again.
-    if (['failed', 'lost', 'reconnecting'].includes(state().phase)) void pursue(false);
+    if (state().phase !== 'connected' && state().phase !== 'disconnected') void pursue(false);
     else if (state().radio === 'refused') void wake(false);
   });
   if (memory.autoConnect) void pursue(false);

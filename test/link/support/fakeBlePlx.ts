@@ -181,6 +181,7 @@ export function installFakeBlePlx(system: 'ios' | 'android') {
     controls,
     setState,
     send,
+    notifyFrames: (bytes: Uint8Array) => notify(FRAMES, bytes),
     /** Everything held open, the library's event listeners included. The state listener stays. */
     heldOpen: () =>
       events.reduce((sum, event) => sum + DeviceEventEmitter.listenerCount(event), -1) +

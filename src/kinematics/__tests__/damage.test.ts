@@ -85,6 +85,19 @@ test('one wild position or stamp changes nothing', () => {
   );
 });
 
+test('spikes that fall side by side change nothing', () => {
+  const anySpikesUm = fc.array(fc.oneof(fc.constant(0), between(-1e5, -2e4), between(2e4, 1e6)), {
+    maxLength: 3,
+  });
+  always(
+    fc.property(anyLift, between(0.1, 0.9), anySpikesUm, ({ trace, clean }, share, spikesUm) => {
+      const rows = rowsOf(trace);
+      spikesUm.forEach((spikeUm, at) => (rows[Math.floor(share * rows.length) + at][1] += spikeUm));
+      expectSameLift(track(traceOf(rows)), clean);
+    }),
+  );
+});
+
 test('a position that is re-zeroed, even during a lift, changes nothing', () => {
   always(
     fc.property(anyLift, between(0, 1), anyJumpUm, ({ trace, clean }, share, jumpUm) => {

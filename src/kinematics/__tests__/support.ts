@@ -60,8 +60,8 @@ export const anyLift = fc.tuple(fc.nat(), anyEncoder).map(([seed, encoder]) => {
 export const between = (min: number, max: number) =>
   fc.noBias(fc.nat(1000)).map((step) => min + ((max - min) * step) / 1000);
 
-export const always = (property: fc.IProperty<any>, numRuns = Number(process.env.RUNS ?? 25)) =>
-  fc.assert(property, { seed: 1, numRuns });
+export const always = (property: fc.IProperty<any>) =>
+  fc.assert(property, { seed: 1, numRuns: 25 });
 
 /** One movement, with the same figures as the clean one to within what a coach could see. */
 export function expectSameLift(found: Movement[], { measures }: Movement) {

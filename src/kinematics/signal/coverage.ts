@@ -4,8 +4,9 @@ import type { Trace } from '../types';
 /** The fitted curve bridges this long with no loss of accuracy worth a mark. */
 const FILLABLE_MS = 75;
 
-/** A slow recording may lose one frame, however long that is. */
+/** A slow recording may lose one frame. Under 10 Hz it shows nothing of a lift's course. */
 const FILLABLE_PERIODS = 2.5;
+const LONGEST_PERIOD_MS = 100;
 
 export interface Coverage {
   /** The gaps that are too long to fill. */
@@ -18,7 +19,10 @@ export interface Coverage {
 
 /** What the samples show of the bar's way up (1) or down (-1), and what they leave out. */
 export function coverageOf({ tMs, posUm }: Trace, periodMs: number, direction: 1 | -1): Coverage {
-  const fillableMs = Math.max(FILLABLE_MS, FILLABLE_PERIODS * periodMs);
+  const fillableMs = Math.max(
+    FILLABLE_MS,
+    FILLABLE_PERIODS * Math.min(periodMs, LONGEST_PERIOD_MS),
+  );
   const gaps: Span[] = [];
   let [lastMs, lastUm] = [tMs[0]!, posUm[0]!];
   let [gainedUm, mostGainedUm, largestUm, smallestUm] = [0, 0, 0, Infinity];

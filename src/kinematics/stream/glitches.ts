@@ -13,42 +13,56 @@ const HEADING_MS = 8;
 /** One departure is clearly larger than another when it is this many times as large. */
 const CLEARLY = 3;
 
-/** A spike is one wrong sample. A shift moves every later sample too, as re-zeroing does. */
-type Glitch = { kind: 'spike' } | { kind: 'shift'; byUm: number };
+/** Spikes can fall side by side, so a sample that is off course waits for this many more. */
+const WITNESSES = 3;
+
+/** A spike is a wrong sample. A shift moves every later sample too, as re-zeroing does. */
+type Finding = { kind: 'sound' | 'spike' | 'unclear' } | { kind: 'shift'; byUm: number };
+
+const SOUND: Finding = { kind: 'sound' };
 
 const allowedUm = (afterMs: number): number => SCATTER_UM + (HARDEST_TURN * afterMs * afterMs) / 2;
 
+/** Judges a sample by the sound ones before it and by those after it, up to `count`. */
+export function vet(tMs: Int32Array, posUm: Int32Array, at: number, count: number): Finding {
+  if (at === 0) return SOUND;
+  const bendUm = posUm[at]! - 2 * posUm[at - 1]! + posUm[at > 1 ? at - 2 : 0]!;
+  return bendUm <= SCATTER_UM && bendUm >= -SCATTER_UM ? SOUND : vetBend(tMs, posUm, at, count);
+}
+
 /**
- * Judges a sample by those before it and the one after it. After a spike the bar is back on its
- * course, after a shift it runs beside it, and after a real impact it draws ever further away.
+ * After a spike the bar is back on its course, after a shift it runs beside it, and after a real
+ * impact it draws ever further away.
  */
-export function glitchAt(tMs: Int32Array, posUm: Int32Array, at: number): Glitch | null {
-  if (at === 0) return null;
+function vetBend(tMs: Int32Array, posUm: Int32Array, at: number, count: number): Finding {
   const last = at - 1;
-  const lastUm = posUm[last]!;
-  const stepUm = posUm[at]! - lastUm;
-  const bendUm = last > 0 ? stepUm - lastUm + posUm[last - 1]! : stepUm;
-  if (bendUm <= SCATTER_UM && bendUm >= -SCATTER_UM) return null;
-
-  const lastMs = tMs[last]!;
+  const msTo = (place: number): number => tMs[place]! - tMs[last]!;
+  const umTo = (place: number): number => posUm[place]! - posUm[last]!;
   let from = last;
-  while (from > 0 && lastMs - tMs[from]! < HEADING_MS) from -= 1;
-  const heading = (lastUm - posUm[from]!) / Math.max(1, lastMs - tMs[from]!);
-  const stepMs = tMs[at]! - lastMs;
-  const offUm = stepUm - heading * stepMs;
-  const nextMs = tMs[at + 1]! - lastMs;
-  const nextOffUm = posUm[at + 1]! - lastUm - heading * nextMs;
+  while (from > 0 && msTo(from) > -HEADING_MS) from -= 1;
+  const heading = umTo(from) / Math.min(-1, msTo(from));
+  const offUm = (place: number): number => umTo(place) - heading * msTo(place);
 
-  const sizeUm = Math.abs(offUm);
-  if (sizeUm <= allowedUm(stepMs)) return null;
-  const driftUm = Math.abs(nextOffUm - offUm);
-  if (driftUm <= allowedUm(nextMs) && sizeUm > CLEARLY * Math.max(driftUm, allowedUm(stepMs))) {
-    // With no frame lost, the true step lies midway between the steps on either side.
-    const isEven =
-      Math.abs(nextMs - 2 * stepMs) <= 1 && Math.abs(lastMs - tMs[last - 1]! - stepMs) <= 1;
-    const midwayOffUm = (bendUm + stepUm - (posUm[at + 1]! - posUm[at]!)) / 2;
-    return { kind: 'shift', byUm: Math.round(last > 0 && isEven ? midwayOffUm : offUm) };
+  const sizeUm = Math.abs(offUm(at));
+  if (sizeUm <= allowedUm(msTo(at))) return SOUND;
+  for (let next = at + 1; next <= at + WITNESSES; next += 1) {
+    if (next === count) return { kind: 'unclear' };
+    if (sizeUm > CLEARLY * Math.abs(offUm(next))) return { kind: 'spike' };
   }
-  const impossible = Math.abs(stepUm) > IMPOSSIBLE_UM_PER_MS * Math.max(1, stepMs);
-  return impossible || sizeUm > CLEARLY * Math.abs(nextOffUm) ? { kind: 'spike' } : null;
+
+  const driftUm = Math.abs(offUm(at + 1) - offUm(at));
+  const isFarOff = sizeUm > CLEARLY * Math.max(driftUm, allowedUm(msTo(at)));
+  if (isFarOff && driftUm <= allowedUm(msTo(at + 1))) {
+    return { kind: 'shift', byUm: Math.round(excessOfEvenStep(tMs, posUm, at) ?? offUm(at)) };
+  }
+  const isPossible = Math.abs(umTo(at)) <= IMPOSSIBLE_UM_PER_MS * Math.max(1, msTo(at));
+  return isPossible ? SOUND : { kind: 'spike' };
+}
+
+/** With no frame lost, a true step lies midway between the steps on either side. Else null. */
+function excessOfEvenStep(tMs: Int32Array, posUm: Int32Array, at: number): number | null {
+  if (at < 2) return null;
+  const excess = (of: Int32Array): number =>
+    (3 * (of[at]! - of[at - 1]!) - of[at + 1]! + of[at - 2]!) / 2;
+  return Math.abs(excess(tMs)) <= 1 ? excess(posUm) : null;
 }

@@ -1,6 +1,6 @@
 import { countBefore } from '../trace';
 import type { Trace } from '../types';
-import { glitchAt } from './glitches';
+import { vet } from './glitches';
 
 /** Longer than the slowest lowering, the wait after it and the slowest lift together. */
 const MEMORY_MS = 40_000;
@@ -53,14 +53,16 @@ export class SampleLog {
 
     while (this.vettedCount < this.count - 1) {
       const at = this.vettedCount;
-      const glitch = glitchAt(tMs, posUm, at);
-      if (glitch?.kind === 'spike') this.moveTail(at + 1, at);
-      else {
-        if (glitch) this.unshift(at, glitch.byUm);
-        this.vettedCount = at + 1;
-        this.positionUm = posUm[at]! + this.shiftUm;
-        this.reader.read(tMs, posUm, at);
+      const finding = vet(tMs, posUm, at, this.count);
+      if (finding.kind === 'unclear') return;
+      if (finding.kind === 'spike') {
+        this.moveTail(at + 1, at);
+        continue;
       }
+      if (finding.kind === 'shift') this.unshift(at, finding.byUm);
+      this.vettedCount = at + 1;
+      this.positionUm = posUm[at]! + this.shiftUm;
+      this.reader.read(tMs, posUm, at);
     }
   }
 

@@ -118,17 +118,10 @@ export class StrokeFinder {
     } else if (this.lastMs - stroke.stoppedMs >= SETTLE_MS) this.close(stroke);
   }
 
-  private close({ direction, startMs, fromM, toM, isCutShort }: OpenStroke): void {
-    if (direction === 1) this.rise = null;
+  private close(stroke: OpenStroke): void {
+    if (stroke === this.rise) this.rise = null;
     else this.descent = null;
-    this.onStroke({
-      direction,
-      startMs,
-      endMs: this.lastMs,
-      fromM,
-      toM,
-      isCutShort,
-    });
+    this.onStroke({ ...stroke, endMs: this.lastMs });
   }
 }
 

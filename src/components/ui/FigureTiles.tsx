@@ -1,33 +1,27 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FigureText, type Reading } from './FigureText';
 import { IconChip, type Glyph } from './Icon';
 import { Panel } from './Panel';
-import { Txt } from './Txt';
 import { SPACE } from '@/theme';
 
-export interface Figure {
+export interface Figure extends Reading {
   icon: Glyph;
-  label: string;
-  value: string;
-  unit?: string;
 }
 
 /** Figures in tiles, two to a row. A tile's test id is "figure: " and its label. */
 export function FigureTiles({ figures }: { figures: readonly Figure[] }): ReactElement {
   return (
     <View style={styles.grid}>
-      {figures.map(({ icon, label, value, unit }) => (
-        <Panel key={label} accessible testID={`figure: ${label}`} style={styles.tile}>
+      {figures.map(({ icon, ...reading }) => (
+        <Panel
+          key={reading.label}
+          accessible
+          testID={`figure: ${reading.label}`}
+          style={styles.tile}
+        >
           <IconChip icon={icon} size={36} />
-          <View>
-            <Txt type="heading" digits>
-              {value}
-              {unit ? <Txt type="caption" colour="muted">{` ${unit}`}</Txt> : null}
-            </Txt>
-            <Txt type="caption" colour="muted">
-              {label}
-            </Txt>
-          </View>
+          <FigureText type="heading" {...reading} />
         </Panel>
       ))}
     </View>

@@ -145,6 +145,15 @@ describe('during rest', () => {
     expect(gym.played).toEqual(['restOver']);
   });
 
+  test('a set opened by mistake and ended empty leaves the rest clock running', () => {
+    const gym = resting();
+    const [before] = gym.state().workout.lifters;
+    jest.advanceTimersByTime(20_000);
+    gym.training.startSet(before.athleteId);
+    gym.training.endSet();
+    expect(gym.state().workout.lifters[0].restingSince).toBe(before.restingSince);
+  });
+
   test('starting the next set calls off the beeps', () => {
     const gym = resting();
     gym.training.startSet(gym.state().workout.lifters[0].athleteId);

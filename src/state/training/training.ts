@@ -100,8 +100,11 @@ export class Training {
       const ended = { ...workout, set: null };
       if (!set) return ended;
       this.logbook.recording.endSet(set.id, iso(endedAtMs));
-      const unclaimed = workout.unclaimedSetIds.includes(set.id);
-      return unclaimed ? ended : afterSet(ended, workout.lifters[0].athleteId, endedAtMs);
+      if (workout.unclaimedSetIds.includes(set.id)) return ended;
+      // A set in which nothing was lifted does not interrupt the rest before it.
+      const [{ athleteId, restingSince }] = workout.lifters;
+      const lifted = this.store.getState().live !== null;
+      return afterSet(ended, athleteId, lifted ? endedAtMs : (restingSince ?? endedAtMs));
     });
   }
 

@@ -1,13 +1,12 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TrainingNotices } from '../TrainingNotices';
-import { DiscardedReps } from './DiscardedReps';
 import { LifterCapsule } from './LifterCapsule';
 import { LiveButtons } from './LiveButtons';
 import { LiveFigure } from './LiveFigure';
 import { PositionMeter } from './PositionMeter';
+import { SetSoFar } from './SetSoFar';
 import { SetTally } from './SetTally';
-import { RepBars } from '@/components/charts/RepBars';
 import { Column } from '@/components/ui';
 import { HEADLINES } from '@/domain/headline';
 import { liveViewOf } from '@/domain/training/liveView';
@@ -23,6 +22,8 @@ const SCALE = { min: 0.7, max: 1.7 };
 
 export function LiveSet({ workout }: { workout: Workout }): ReactElement {
   const live = useTraining((state) => state.live);
+  // The figure is painted first. The bars and the record follow in a later frame.
+  const behind = useDeferredValue(live);
   const { exerciseName, headline, turns } = useLineUp(workout);
   const { width, height } = useWindowDimensions();
   const { plan } = workout;
@@ -65,16 +66,13 @@ export function LiveSet({ workout }: { workout: Workout }): ReactElement {
                 <NewRecordTag
                   athleteId={lifter.athleteId}
                   exerciseId={plan.exerciseId}
-                  set={live?.set ?? null}
+                  set={behind?.set ?? null}
                 />
               </View>
             )}
           </Column>
           <Column gap="s" style={sideways ? styles.half : styles.bars}>
-            <View style={styles.chart}>
-              <RepBars bars={view.bars} limitMs={view.limitMs} zone={plan.zone} />
-            </View>
-            <DiscardedReps reps={live?.reps ?? []} headline={headline} />
+            <SetSoFar live={behind} plan={plan} headline={headline} />
           </Column>
         </View>
       </ScrollView>
@@ -91,6 +89,5 @@ const styles = StyleSheet.create({
   half: { flex: 1 },
   figures: { flexGrow: 2 },
   bars: { flexGrow: 3 },
-  chart: { flexGrow: 1, minHeight: 76 },
   record: { alignItems: 'center' },
 });

@@ -7,8 +7,10 @@ import { CORNER, useColours } from '@/theme';
 const READ_EVERY_MS = 33;
 /** The meter spans at least this, so that a resting bar's tremor does not fill it. */
 const LEAST_SPAN_M = 0.3;
+/** At each reading the range closes in by this, so a re-zeroed encoder is soon forgotten. */
+const CLOSE_IN_M = 0.001;
 
-/** Where the bar is within the range it has covered in this set. It moves without a render. */
+/** Where the bar is within the range it has lately covered. It moves without a render. */
 export function PositionMeter(): ReactElement {
   const { training } = useServices();
   const { track, accent } = useColours();
@@ -20,8 +22,8 @@ export function PositionMeter(): ReactElement {
     let highest = -Infinity;
     const timer = setInterval(() => {
       const position = training.barPositionM();
-      lowest = Math.min(lowest, position);
-      highest = Math.max(highest, position);
+      lowest = Math.min(lowest + CLOSE_IN_M, position);
+      highest = Math.max(highest - CLOSE_IN_M, position);
       share.set((position - lowest) / Math.max(LEAST_SPAN_M, highest - lowest));
     }, READ_EVERY_MS);
     return () => clearInterval(timer);

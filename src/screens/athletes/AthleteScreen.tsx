@@ -5,7 +5,7 @@ import ChartScatter from 'lucide-react-native/icons/chart-scatter';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { BlockCard } from './BlockCard';
 import { ProfilePanel } from './ProfilePanel';
 import { RecentSessions } from './RecentSessions';
@@ -18,11 +18,23 @@ import { MissingScreen } from '@/screens/shell/MissingScreen';
 import { useLogbook } from '@/state/useLogbook';
 
 export function AthleteScreen({ id }: { id: string }): ReactElement {
-  const athlete = useLogbook((logbook) => logbook.athletes.get(id));
-  return athlete ? <AthleteDetail athlete={athlete} /> : <MissingScreen what="athlete" />;
+  // An athlete who is deleted here stays in view while the screen slides away.
+  const [leaver, setLeaver] = useState<Athlete | null>(null);
+  const athlete = useLogbook((logbook) => logbook.athletes.get(id)) ?? leaver;
+  if (!athlete) return <MissingScreen what="athlete" />;
+  const leave = (): void => {
+    setLeaver(athlete);
+    goBack();
+  };
+  return <AthleteDetail athlete={athlete} onDeleting={leave} />;
 }
 
-function AthleteDetail({ athlete }: { athlete: Athlete }): ReactElement {
+interface AthleteDetailProps {
+  athlete: Athlete;
+  onDeleting: () => void;
+}
+
+function AthleteDetail({ athlete, onDeleting }: AthleteDetailProps): ReactElement {
   const { id, name, archived } = athlete;
   const { toggleArchived, askToDelete } = useAthleteActions(athlete);
   return (
@@ -81,7 +93,7 @@ function AthleteDetail({ athlete }: { athlete: Athlete }): ReactElement {
           icon={Trash}
           title="Delete athlete"
           trailing={null}
-          onPress={() => askToDelete(goBack)}
+          onPress={() => askToDelete(onDeleting)}
         />
       </RowGroup>
     </Page>

@@ -1,17 +1,15 @@
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
-import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AthleteList } from './AthleteList';
 import { FirstRunCard } from './FirstRunCard';
+import { NoAthletes } from './NoAthletes';
 import { RosterFilters } from './RosterFilters';
 import { SquadCard } from './SquadCard';
 import { StartButton } from './StartButton';
-import { Blank, Button, Column, Page, Row, SearchField, SquareButton } from '@/components/ui';
+import { Button, Column, Page, Row, SearchField, SquareButton } from '@/components/ui';
 import { viewRoster, type RosterFilter } from '@/domain/roster/view';
 import { searchByName } from '@/domain/search';
 import { EncoderPill } from '@/screens/device/EncoderPill';
@@ -19,9 +17,6 @@ import { StorageNotice } from '@/screens/shell/StorageNotice';
 import { ResumeNotice } from '@/screens/training/ResumeNotice';
 import { useLogbook } from '@/state/useLogbook';
 import { CORNER, SPACE } from '@/theme';
-
-const openForm = (): void => router.push('/athlete-form');
-const openImport = (): void => router.push('/roster-import');
 
 export function AthletesScreen(): ReactElement {
   const athletes = useLogbook((logbook) => logbook.athletes.list());
@@ -33,9 +28,15 @@ export function AthletesScreen(): ReactElement {
   const searching = athletes.length > 0 && query.trim() !== '';
   const hasTrained = athletes.some(({ lastSessionAt }) => lastSessionAt !== null);
 
+  // No search or filter may hide the newcomers afterwards.
+  const addBy = (route: '/athlete-form' | '/roster-import') => (): void => {
+    setQuery('');
+    setWanted('all');
+    router.push(route);
+  };
   const mainButton =
     members.length === 0 ? (
-      <Button icon={Plus} label="Add athlete" onPress={openForm} />
+      <Button icon={Plus} label="Add athlete" onPress={addBy('/athlete-form')} />
     ) : (
       <StartButton group={group} athletes={group || members.length === 1 ? members : []} />
     );
@@ -61,14 +62,14 @@ export function AthletesScreen(): ReactElement {
             icon={FileUp}
             label="Import a list"
             style={styles.tool}
-            onPress={openImport}
+            onPress={addBy('/roster-import')}
           />
           <SquareButton
             icon={Plus}
             label="Add athlete"
             colour="accent"
             style={styles.tool}
-            onPress={openForm}
+            onPress={addBy('/athlete-form')}
           />
         </Row>
       )}
@@ -89,24 +90,6 @@ export function AthletesScreen(): ReactElement {
         empty={<NoAthletes searching={searching} allArchived={view.hasArchived} />}
       />
     </Page>
-  );
-}
-
-function NoAthletes(why: { searching: boolean; allArchived: boolean }): ReactElement {
-  if (why.searching)
-    return <Blank icon={SearchX} title="Nobody by that name" message="Try fewer letters." />;
-  if (why.allArchived)
-    return (
-      <Blank
-        icon={Archive}
-        title="Everyone is archived"
-        message="Add an athlete, or restore one from Archived."
-      />
-    );
-  return (
-    <Blank icon={Users} title="No athletes yet" message="Add yourself, or the people you coach.">
-      <Button small kind="soft" icon={FileUp} label="Import a list" onPress={openImport} />
-    </Blank>
   );
 }
 

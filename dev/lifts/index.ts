@@ -1,7 +1,7 @@
 export { type Answer, answerOf } from './answers';
 export { type EncoderOptions, sample, toFrames } from './encoder';
 export { humanRise } from './humanRise';
-export { bell, type Motion, pause, sequence, steadyRise, stroke, together } from './motion';
+export { type Motion, pause, sequence, steadyRise, stroke, together } from './motion';
 export { type Draw, seeded } from './random';
 export { randomLift } from './randomLift';
 export { repetition } from './repetition';

@@ -5,19 +5,13 @@ export interface Motion {
 }
 
 /** The share of a stroke's distance covered after a share of its time; both run from 0 to 1. */
-export type Profile = (share: number) => number;
+type Profile = (share: number) => number;
 
-/** Velocity swells and fades as two half cosines that meet at `peakAt`. */
-export function bell(peakAt: number): Profile {
-  const half = (share: number): number => share - Math.sin(Math.PI * share) / Math.PI;
-  return (share) =>
-    share < peakAt
-      ? peakAt * half(share / peakAt)
-      : 1 - (1 - peakAt) * half((1 - share) / (1 - peakAt));
-}
+/** Velocity swells and fades as one wave of a cosine. */
+const bell: Profile = (share) => share - Math.sin(2 * Math.PI * share) / (2 * Math.PI);
 
 /** One movement in one direction: up for a positive distance, down for a negative one. */
-export function stroke(distanceM: number, durationS: number, profile = bell(0.5)): Motion {
+export function stroke(distanceM: number, durationS: number, profile = bell): Motion {
   return {
     durationS,
     positionAt: (timeS) => distanceM * profile(Math.min(1, Math.max(0, timeS / durationS))),

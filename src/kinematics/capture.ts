@@ -1,5 +1,5 @@
-import { type Descent, descentBefore, descentWith, loweringOf } from './counting/lowering';
-import { measuresOf } from './signal/measures';
+import { type Descent, descentBefore, descentWith } from './counting/lowering';
+import { movementOf } from './counting/movements';
 import { phaseOf } from './signal/phase';
 import { heightOf, strokesIn } from './stream/strokes';
 import { cut } from './trace';
@@ -19,15 +19,7 @@ export function largestMovementIn(trace: Trace): Movement | null {
       .filter(({ direction, startMs }) => direction === -1 && startMs < rise.startMs)
       .reduce<Descent | null>((last, stroke) => descentWith(stroke, last, trace), null);
     const descent = descentBefore(rise, latest);
-    return {
-      startMs: phase.startMs,
-      endMs: phase.endMs,
-      measures: measuresOf(phase),
-      lowering: descent && loweringOf(descent, phase),
-      hasGap: phase.hasGap || rise.isCutShort,
-      extendsPrevious: false,
-      trace,
-    };
+    return movementOf({ stroke: rise, descent, isReported: false }, phase, trace);
   }
   return null;
 }

@@ -176,6 +176,24 @@ test('no mixture of damage makes a crash, or a figure or a curve that is not a n
   );
 });
 
+test('a resting bar makes no movement, even when a quarter of its positions are wild', () => {
+  always(
+    fc.property(
+      anyEncoder,
+      fc.nat(),
+      between(0.01, 0.25),
+      between(3, 8),
+      (encoder, seed, share, digits) => {
+        const draw = seeded(seed);
+        const wildUm = () => (draw() < share ? draw(-1, 1) * 10 ** digits : 0);
+        expect(
+          track(from(0.1, rowsOf(recorded([pause(3)], encoder)), ([tMs]) => [tMs, wildUm()])),
+        ).toEqual([]);
+      },
+    ),
+  );
+});
+
 test('random bytes make no movement, and the next lift is measured', () => {
   const draw = seeded(1);
   const { tracker, feed, found } = newTracker();

@@ -11,6 +11,9 @@ import { resumes } from './stalls';
 /** A stroke is measured only if its rough size is within this factor of passing the filter. */
 const ROUGHLY = 1.25;
 
+/** A failing sensor's scatter adds up to rises of a few times its size. A lift is hundreds. */
+const LEAST_OVER_NOISE = 40;
+
 interface Lift {
   stroke: Stroke;
   descent: Descent | null;
@@ -38,7 +41,7 @@ export class MovementBuilder {
     }
     if (heightOf(stroke) < LEAST_PART_M) return null;
     const lift = (this.lift = this.liftWith(stroke, usualRangeM));
-    const movement = movementOf(lift, log);
+    const movement = filtered(lift, log);
     if (movement) {
       lift.isReported = true;
       this.descent = null;
@@ -56,11 +59,18 @@ export class MovementBuilder {
   }
 }
 
-function movementOf({ stroke, descent, isReported }: Lift, log: Trace): Movement | null {
+function filtered(lift: Lift, log: Trace): Movement | null {
+  const { stroke, descent } = lift;
   const isEndless = stroke.endMs - stroke.startMs > MAX_DURATION_MS * ROUGHLY;
   if (isEndless || heightOf(stroke) * ROUGHLY < MIN_DISTANCE_M) return null;
   const phase = phaseOf(cut(log, stroke), 1);
   if (!phase || !passesFilter(phase)) return null;
+  if (phase.distanceM < LEAST_OVER_NOISE * phase.signal.noiseM) return null;
+  return movementOf(lift, phase, samplesOf(stroke, descent, log));
+}
+
+export function movementOf(lift: Lift, phase: Phase, trace: Trace): Movement {
+  const { stroke, descent, isReported } = lift;
   return {
     startMs: phase.startMs,
     endMs: phase.endMs,
@@ -68,7 +78,7 @@ function movementOf({ stroke, descent, isReported }: Lift, log: Trace): Movement
     lowering: descent && loweringOf(descent, phase),
     hasGap: phase.hasGap || stroke.isCutShort,
     extendsPrevious: isReported,
-    trace: samplesOf(stroke, descent, log),
+    trace,
   };
 }
 

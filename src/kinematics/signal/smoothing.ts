@@ -34,7 +34,7 @@ const USUAL_NOISE_M = 0.00005;
 const BY_NOISE = -1 / 6;
 
 /** No cutoff is over this share of the readings' rate, or so low that the equations lose digits. */
-const HIGHEST_SHARE_OF_RATE = 0.3;
+const HIGHEST_SHARE_OF_RATE = 0.25;
 const LOWEST_HZ = 2.5;
 
 function tempoOf(durationMs: number): number {

@@ -45,14 +45,15 @@ function vetBend(tMs: Int32Array, posUm: Int32Array, at: number, count: number):
 
   const sizeUm = Math.abs(offUm(at));
   if (sizeUm <= allowedUm(msTo(at))) return SOUND;
+  let runsBeside = sizeUm > CLEARLY * allowedUm(msTo(at));
   for (let next = at + 1; next <= at + WITNESSES; next += 1) {
     if (next === count) return { kind: 'unclear' };
     if (sizeUm > CLEARLY * Math.abs(offUm(next))) return { kind: 'spike' };
+    const driftUm = Math.abs(offUm(next) - offUm(next - 1));
+    runsBeside &&= driftUm <= Math.min(sizeUm / CLEARLY, allowedUm(msTo(next)));
   }
 
-  const driftUm = Math.abs(offUm(at + 1) - offUm(at));
-  const isFarOff = sizeUm > CLEARLY * Math.max(driftUm, allowedUm(msTo(at)));
-  if (isFarOff && driftUm <= allowedUm(msTo(at + 1))) {
+  if (runsBeside) {
     return { kind: 'shift', byUm: Math.round(excessOfEvenStep(tMs, posUm, at) ?? offUm(at)) };
   }
   const isPossible = Math.abs(umTo(at)) <= IMPOSSIBLE_UM_PER_MS * Math.max(1, msTo(at));

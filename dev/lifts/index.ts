@@ -1,7 +1,6 @@
-export { type Answer, answerOf } from './answers';
+export { answerOf } from './answers';
 export { type EncoderOptions, sample, toFrames } from './encoder';
-export { humanRise } from './humanRise';
-export { type Motion, pause, sequence, steadyRise, stroke, together } from './motion';
+export { type Motion, pause, sequence, steadyRise, stroke } from './motion';
 export { type Draw, seeded } from './random';
 export { randomLift } from './randomLift';
 export { repetition } from './repetition';

@@ -6,6 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RootSiblingParent } from 'react-native-root-siblings';
 import { Questions } from '@/components/ui';
+import { TapShield } from '@/components/ui/TapShield';
 import { FONTS, useColours } from '@/theme';
 
 export function AppShell(): ReactElement | null {
@@ -20,10 +21,15 @@ export function AppShell(): ReactElement | null {
   return (
     <GestureHandlerRootView>
       <RootSiblingParent>
-        <Questions>
-          <StatusBar style="auto" />
-          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
-        </Questions>
+        <TapShield>
+          {' '}
+          <Questions>
+            <StatusBar style="auto" />
+            <Stack
+              screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
+            />
+          </Questions>
+        </TapShield>
       </RootSiblingParent>
     </GestureHandlerRootView>
   );

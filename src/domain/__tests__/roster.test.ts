@@ -78,6 +78,7 @@ describe('likely duplicates', () => {
   const EXISTING = [
     { name: 'Zoë Sample', birthYear: 1998 },
     { name: 'P1 Test', birthYear: null },
+    { name: 'Ana García Test', birthYear: null },
   ];
 
   test.each([
@@ -88,6 +89,7 @@ describe('likely duplicates', () => {
     ['Zoë Sample;2004', undefined],
     ['Zara Sample', undefined],
     ['P12 Test', undefined],
+    ['Ana Pérez Test', undefined],
   ])('%s is marked: %s', (row, duplicate) => {
     expect(markDuplicates(listed(row), EXISTING).map((marked) => marked.duplicate)).toEqual([
       duplicate,

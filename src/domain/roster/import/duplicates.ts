@@ -5,7 +5,8 @@ import type { ListedProfile } from './readList';
 type Person = Pick<Profile, 'name' | 'birthYear'>;
 
 interface Known extends Person {
-  firstWord: string;
+  /** The name before its last word. */
+  given: string;
   /** Absent for someone who is in the app already. */
   row?: number;
 }
@@ -22,13 +23,13 @@ function shortens(short: string, long: string): boolean {
   return matched === short.length && !/\d/.test(long);
 }
 
-function keysOf(name: string): { whole: string; outline: string; firstWord: string } {
+function keysOf(name: string): { whole: string; outline: string; given: string } {
   const words = wordsOf(name.replace(/['’]/g, ''));
-  const [firstWord = name] = words;
+  const given = words.slice(0, -1).join('');
   return {
     whole: [...words].sort().join(' ') || name,
-    outline: `${firstWord.charAt(0)} ${words.at(-1) ?? name}`,
-    firstWord,
+    outline: `${given.charAt(0)} ${words.at(-1) ?? name}`,
+    given,
   };
 }
 
@@ -46,18 +47,18 @@ export function markDuplicates(
     if (!index.get(key)?.push(known)) index.set(key, [known]);
   };
   for (const { name, birthYear } of existing) {
-    const { whole, outline, firstWord } = keysOf(name);
-    file(byWhole, whole, { name, birthYear, firstWord });
-    file(byOutline, outline, { name, birthYear, firstWord });
+    const { whole, outline, given } = keysOf(name);
+    file(byWhole, whole, { name, birthYear, given });
+    file(byOutline, outline, { name, birthYear, given });
   }
 
   return listed.map(({ row, profile }) => {
     const { name, birthYear } = profile;
-    const { whole, outline, firstWord } = keysOf(name);
+    const { whole, outline, given } = keysOf(name);
     const bornAlike = (other: Known): boolean =>
       birthYear === null || other.birthYear === null || other.birthYear === birthYear;
     const namedAlike = (other: Known): boolean =>
-      shortens(firstWord, other.firstWord) || shortens(other.firstWord, firstWord);
+      shortens(given, other.given) || shortens(other.given, given);
 
     const same = byWhole.get(whole)?.find(bornAlike);
     if (same?.row) return { row, profile, duplicate: `Same name as row ${same.row}` };
@@ -65,7 +66,7 @@ export function markDuplicates(
     const similar =
       same ?? byOutline.get(outline)?.find((other) => bornAlike(other) && namedAlike(other));
     if (similar) return { row, profile, duplicate: `Like ${similar.name}, already in Tautline` };
-    file(byWhole, whole, { name, birthYear, firstWord, row });
+    file(byWhole, whole, { name, birthYear, given, row });
     return { row, profile };
   });
 }

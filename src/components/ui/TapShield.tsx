@@ -43,7 +43,8 @@ export function TapShield({ children }: { children: ReactNode }): ReactElement {
   const lastTap = useRef<Tap | null>(null);
   const [covered, setCovered] = useState<Tap | null>(null);
   const [shield] = useState<Shield>(() => ({
-    noteTap: ({ nativeEvent: { pageX, pageY } }) => {
+    // A press by keyboard or screen reader has no place.
+    noteTap: ({ nativeEvent: { pageX = -REACH, pageY = -REACH } }) => {
       const untilMs = Date.now() + DOUBLE_TAP_MS;
       lastTap.current = { left: pageX - REACH, top: pageY - REACH, untilMs };
     },

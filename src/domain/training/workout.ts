@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { liftSetSchema, sessionSchema } from '../records';
 
+/** After a longer break, lifting belongs to another visit to the gym, and so to a new session. */
+const SAME_VISIT_MS = 3 * 60 * 60 * 1000;
+
 const planSchema = sessionSchema
   .pick({ exerciseId: true, mode: true, lossLimitPct: true, restSec: true, zone: true })
   .extend({ targetReps: liftSetSchema.shape.targetReps });
@@ -25,7 +28,7 @@ export const workoutSchema = z.object({
   set: begun.nullable(),
   /** Sets lifted before anyone was called. They stay with whoever was next until claimed. */
   unclaimedSetIds: z.array(z.string()),
-  /** Sessions of athletes who have left. */
+  /** Sessions of athletes who have left, and of earlier visits. */
   pastSessionIds: z.array(z.string()),
 });
 
@@ -80,6 +83,32 @@ export function withTurn(workout: Workout, athleteId: string, place: number): Wo
 export function afterSet(workout: Workout, athleteId: string, endedAtMs: number): Workout {
   const resting = withLifter(workout, athleteId, { restingSince: endedAtMs });
   return withTurn(resting, athleteId, workout.lifters.length);
+}
+
+/** A set in which nothing counted costs nobody their turn, and does not interrupt a rest. */
+export function afterEmptySet(workout: Workout, endedAtMs: number): Workout {
+  const [{ athleteId, restingSince }, ...waiting] = workout.lifters;
+  return waiting.length > 0 ? workout : afterSet(workout, athleteId, restingSince ?? endedAtMs);
+}
+
+export function isFromEarlierVisit({ set, lifters }: Workout, nowMs: number): boolean {
+  const times = [
+    ...[set, ...lifters.map(({ session }) => session)].flatMap((one) =>
+      one ? Date.parse(one.startedAt) : [],
+    ),
+    ...lifters.flatMap(({ restingSince }) => restingSince ?? []),
+  ];
+  return times.length > 0 && nowMs - Math.max(...times) > SAME_VISIT_MS;
+}
+
+/** The same plan, queue and loads, with everyone rested and yet to begin a session. */
+export function forNewVisit(workout: Workout): Workout {
+  return {
+    ...workout,
+    lifters: queueOf(workout.lifters.map(toLifter)),
+    set: null,
+    pastSessionIds: [...workout.pastSessionIds, ...sessionIdsOf(workout.lifters)],
+  };
 }
 
 export function sessionIdsOf(lifters: readonly Lifter[]): string[] {

@@ -27,7 +27,7 @@ export function ConnectPrompt(): ReactElement | null {
       title="No encoder connected"
       message={reasonFor(state)}
     >
-      <Button small grow label="Connect encoder" onPress={() => router.push('/device')} />
+      <Button small grow label="Connect encoder" onPress={() => router.navigate('/device')} />
     </Notice>
   );
 }

@@ -13,7 +13,9 @@ export function DeviceAction({ scan, hasIds }: { scan: ScanState; hasIds: boolea
   const kind = radio === null || radio === 'on' ? 'main' : 'plain';
 
   if (!hasIds) {
-    return <Button label="Enter identifiers" onPress={() => router.push('/device-identifiers')} />;
+    return (
+      <Button label="Enter identifiers" onPress={() => router.navigate('/device-identifiers')} />
+    );
   }
   if (phase === 'connected') {
     return (

@@ -47,7 +47,7 @@ export function DeviceOptions({ choosing }: { choosing: boolean }): ReactElement
           icon={Hash}
           title="Bluetooth identifiers"
           detail={enteredIds ? 'Entered on this phone' : builtIn}
-          onPress={() => router.push('/device-identifiers')}
+          onPress={() => router.navigate('/device-identifiers')}
         />
       </RowGroup>
       {device && !choosing && (

@@ -27,7 +27,7 @@ export function ExercisesScreen(): ReactElement {
     logbook.exercises.list().filter(({ retired }) => !retired),
   );
   const add = (
-    <Button label="Add exercise" icon={Plus} onPress={() => router.push('/exercise-form')} />
+    <Button label="Add exercise" icon={Plus} onPress={() => router.navigate('/exercise-form')} />
   );
 
   if (exercises.length === 0) {
@@ -57,7 +57,7 @@ export function ExercisesScreen(): ReactElement {
 function ExerciseCard({ exercise }: { exercise: Exercise }): ReactElement {
   const { id, name, mvtMs, headline, includeBodyMass } = exercise;
   return (
-    <Panel onPress={() => router.push({ pathname: '/exercise-form', params: { id } })}>
+    <Panel onPress={() => router.navigate({ pathname: '/exercise-form', params: { id } })}>
       <Row>
         <Column grow gap="s">
           <Txt type="cardTitle">{name}</Txt>

@@ -33,7 +33,7 @@ export function HistoryScreen({ athleteId, exerciseId }: HistoryFilter): ReactEl
           title="No sessions yet"
           message="Each session you record is kept here, with every set and repetition."
         >
-          <Button label="Start a session" onPress={() => router.push('/session-setup')} />
+          <Button label="Start a session" onPress={() => router.navigate('/session-setup')} />
         </Blank>
       </Page>
     );
@@ -49,7 +49,7 @@ export function HistoryScreen({ athleteId, exerciseId }: HistoryFilter): ReactEl
           <SquareButton
             icon={Share}
             label="Export"
-            onPress={() => router.push({ pathname: '/export', params: filter })}
+            onPress={() => router.navigate({ pathname: '/export', params: filter })}
           />
           <EncoderPill />
         </>

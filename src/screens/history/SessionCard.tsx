@@ -38,7 +38,7 @@ export function SessionCard({ entry: { session, sets }, lead }: SessionCardProps
   ];
 
   return (
-    <Panel testID="session" onPress={() => router.push(`/session/${session.id}`)}>
+    <Panel testID="session" onPress={() => router.navigate(`/session/${session.id}`)}>
       <Row>
         {lead === 'athlete' ? (
           <Initials name={athleteName} />

@@ -15,7 +15,7 @@ export function NoSets({ athleteId }: { athleteId: string }): ReactElement {
       {!archived && (
         <Button
           label="Start session"
-          onPress={() => router.push(`/session-setup?athleteIds=${athleteId}`)}
+          onPress={() => router.navigate(`/session-setup?athleteIds=${athleteId}`)}
         />
       )}
     </Blank>

@@ -36,7 +36,7 @@ export function OneRepMaxScreen({
           <SquareButton
             icon={Trophy}
             label="Squad ranking"
-            onPress={() => router.push(`/ranking?exerciseId=${shown.id}`)}
+            onPress={() => router.navigate(`/ranking?exerciseId=${shown.id}`)}
           />
         )
       }

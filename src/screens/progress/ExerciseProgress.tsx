@@ -46,7 +46,7 @@ export function ExerciseProgress({
           icon={ChartScatter}
           label="Profile"
           onPress={() =>
-            router.push(`/one-rep-max?athleteId=${athleteId}&exerciseId=${exerciseId}`)
+            router.navigate(`/one-rep-max?athleteId=${athleteId}&exerciseId=${exerciseId}`)
           }
         />
       </TrendPanel>

@@ -52,7 +52,7 @@ export function RecordRows({ exerciseId, bests, loadKg }: RecordRowsProps): Reac
       <ItemRow
         icon={Trophy}
         title="Squad ranking"
-        onPress={() => router.push(`/ranking?exerciseId=${exerciseId}`)}
+        onPress={() => router.navigate(`/ranking?exerciseId=${exerciseId}`)}
       />
     </RowGroup>
   );
@@ -75,7 +75,7 @@ function RecordRow({ figure, mark, ...row }: RecordRowProps): ReactElement {
           {figure}
         </Txt>
       }
-      onPress={() => router.push(`/session/${mark.sessionId}`)}
+      onPress={() => router.navigate(`/session/${mark.sessionId}`)}
     />
   );
 }

@@ -37,7 +37,7 @@ export function NoSamplesNotice({ absence, onRetry }: NoSamplesNoticeProps): Rea
   return (
     <Notice icon={absence === 'fetching' ? CloudDownload : CloudOff} {...WORDS[absence]}>
       {absence === 'signedOut' && (
-        <Button small grow label="Sign in" onPress={() => router.push('/account')} />
+        <Button small grow label="Sign in" onPress={() => router.navigate('/account')} />
       )}
       {absence === 'unreachable' && <Button small grow label="Try again" onPress={onRetry} />}
     </Notice>

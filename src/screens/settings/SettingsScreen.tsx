@@ -40,13 +40,13 @@ export function SettingsScreen(): ReactElement {
           icon={Bluetooth}
           title="Encoder"
           detail={PHASES[phase].name}
-          onPress={() => router.push('/device')}
+          onPress={() => router.navigate('/device')}
         />
         <ItemRow
           icon={Dumbbell}
           title="Exercises"
           detail={exerciseCount ? countOf(exerciseCount, 'exercise') : 'None yet'}
-          onPress={() => router.push('/exercises')}
+          onPress={() => router.navigate('/exercises')}
         />
         <SecondsRow
           icon={Hourglass}
@@ -74,7 +74,11 @@ export function SettingsScreen(): ReactElement {
       <HandsFreeSettings />
       <AccountSection />
       <RowGroup label="App">
-        <ItemRow icon={FileSpreadsheet} title="Export CSV" onPress={() => router.push('/export')} />
+        <ItemRow
+          icon={FileSpreadsheet}
+          title="Export CSV"
+          onPress={() => router.navigate('/export')}
+        />
         <ItemRow icon={Info} title="About Tautline" detail={`Version ${phone.appVersion}`} />
       </RowGroup>
     </Page>

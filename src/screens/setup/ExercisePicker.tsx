@@ -29,7 +29,7 @@ export function ExercisePicker({ control, onChoose }: ExercisePickerProps): Reac
   const add = (): void => {
     listedBefore.current = exercises.map(({ id }) => id);
     setPicking(false);
-    router.push('/exercise-form');
+    router.navigate('/exercise-form');
   };
 
   return (

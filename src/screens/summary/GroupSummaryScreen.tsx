@@ -33,7 +33,8 @@ export function GroupSummaryScreen({
 
   const sessions = entries.map(({ session }) => session);
   const sets = entries.flatMap((entry) => entry.sets);
-  const group = athleteIds ?? sessions.map(({ athleteId }) => athleteId);
+  const lifters = [...new Set(sessions.map(({ athleteId }) => athleteId))];
+  const group = athleteIds ?? lifters;
   return (
     <Page
       list
@@ -56,7 +57,7 @@ export function GroupSummaryScreen({
             <Spotlight
               label="Repetitions"
               value={String(sum(sets.map(({ repCount }) => repCount)))}
-              detail={`${countOf(sets.length, 'set')} by ${countOf(entries.length, 'athlete')}`}
+              detail={`${countOf(sets.length, 'set')} by ${countOf(lifters.length, 'athlete')}`}
             />
             <Button
               small
@@ -64,7 +65,7 @@ export function GroupSummaryScreen({
               icon={Share}
               label="Export CSV"
               onPress={() =>
-                router.push(`/export?sessionIds=${sessions.map(({ id }) => id).join()}`)
+                router.navigate(`/export?sessionIds=${sessions.map(({ id }) => id).join()}`)
               }
             />
             <Section label="Athletes" />

@@ -40,7 +40,7 @@ export function RepRow({
     <View style={styles.row}>
       <Tappable
         aria-label={spoken.filter(Boolean).join(', ')}
-        onPress={() => router.push(`/repetition/${rep.id}`)}
+        onPress={() => router.navigate(`/repetition/${rep.id}`)}
         style={styles.figures}
       >
         <Row gap="s">

@@ -36,7 +36,9 @@ export function SessionActions({ entry, recording, onDeleted }: SessionActionsPr
         icon={TrendingUp}
         title="1RM"
         detail="Estimate it from load and velocity"
-        onPress={() => router.push(`/one-rep-max?athleteId=${athleteId}&exerciseId=${exerciseId}`)}
+        onPress={() =>
+          router.navigate(`/one-rep-max?athleteId=${athleteId}&exerciseId=${exerciseId}`)
+        }
       />
       <ItemRow
         danger

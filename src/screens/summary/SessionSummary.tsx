@@ -47,7 +47,7 @@ export function SessionSummary({ entry, onGone }: SessionSummaryProps): ReactEle
         <Button
           icon={Share}
           label="Export CSV"
-          onPress={() => notes.save(() => router.push(`/export?sessionIds=${session.id}`))}
+          onPress={() => notes.save(() => router.navigate(`/export?sessionIds=${session.id}`))}
         />
       }
     >

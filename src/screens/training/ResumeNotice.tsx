@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactElement } from 'react';
-import { finishWorkout } from './finishWorkout';
+import { finishWorkout, showOverTabs } from './finishWorkout';
 import { Button, Notice } from '@/components/ui';
 import { countOf } from '@/domain/format';
 import type { Workout } from '@/domain/training/workout';
@@ -29,7 +28,7 @@ function OpenWorkout({ workout }: { workout: Workout }): ReactElement {
   const who = turns.length === 1 ? turns[0].name : countOf(turns.length, 'athlete');
   const resume = (): void => {
     training.resume();
-    router.navigate('/training');
+    showOverTabs('/training');
   };
   return (
     <Notice
@@ -44,10 +43,6 @@ function OpenWorkout({ workout }: { workout: Workout }): ReactElement {
 }
 
 function FinishButton(): ReactElement {
-  const { training } = useServices();
-  const finish = (): void => {
-    const summary = finishWorkout(training);
-    if (summary) router.navigate(summary);
-  };
-  return <Button small grow kind="plain" label="Finish" onPress={finish} />;
+  const services = useServices();
+  return <Button small grow kind="plain" label="Finish" onPress={() => finishWorkout(services)} />;
 }

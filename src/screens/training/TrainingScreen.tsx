@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { Redirect, router, Stack, useIsFocused } from 'expo-router';
+import { Redirect, Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,14 +7,17 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { finishWorkout } from './finishWorkout';
 import { LiveSet } from './live/LiveSet';
 import { Rest } from './rest/Rest';
-import { goBack, showToast } from '@/components/ui';
+import { useLatecomers } from './rest/useLatecomers';
+import { goBack } from '@/components/ui';
+import type { Workout } from '@/domain/training/workout';
 import { useServices } from '@/state/services';
 import { useTraining } from '@/state/training/useTraining';
 import { FixedColours, TRAINING_BACKDROP, TRAINING_COLOURS } from '@/theme';
 
 /** The workout in progress: Live set or Rest, on a dark screen that stays awake. */
 export function TrainingScreen(): ReactElement {
-  const { phone, training } = useServices();
+  const services = useServices();
+  const { phone } = services;
   const workout = useTraining((state) => (state.running ? state.workout : null));
   const inFront = useIsFocused();
   const [leaving, setLeaving] = useState(false);
@@ -22,14 +25,7 @@ export function TrainingScreen(): ReactElement {
 
   const finish = (): void => {
     setLeaving(true);
-    const summary = finishWorkout(training);
-    if (summary) {
-      router.dismissAll();
-      router.push(summary);
-    } else {
-      showToast('Nothing was lifted, so no session was kept.');
-      goBack();
-    }
+    if (!finishWorkout(services)) goBack();
   };
 
   if (!workout && !leaving) return <Redirect href="/" />;
@@ -40,15 +36,31 @@ export function TrainingScreen(): ReactElement {
       <View style={styles.stage}>
         <LinearGradient colors={TRAINING_BACKDROP} style={StyleSheet.absoluteFill} />
         <SafeAreaView style={styles.fill}>
-          {workout &&
-            (workout.set ? (
-              <LiveSet workout={workout} />
-            ) : (
-              <Rest workout={workout} onFinish={finish} />
-            ))}
+          {workout && <SetOrRest workout={workout} onFinish={finish} />}{' '}
         </SafeAreaView>
       </View>
     </FixedColours>
+  );
+}
+
+/** A lift can end the rest at any moment, so the sheet in which a latecomer is typed outlives it. */
+function SetOrRest({
+  workout,
+  onFinish,
+}: {
+  workout: Workout;
+  onFinish: () => void;
+}): ReactElement {
+  const latecomers = useLatecomers(workout);
+  return (
+    <>
+      {workout.set ? (
+        <LiveSet workout={workout} />
+      ) : (
+        <Rest workout={workout} onAddAthlete={latecomers.pick} onFinish={onFinish} />
+      )}
+      {latecomers.sheet}
+    </>
   );
 }
 

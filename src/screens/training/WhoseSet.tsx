@@ -1,11 +1,14 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Notice, Row, useAsk } from '@/components/ui';
 import { countOf, formatTimeOfDay, formatVelocity } from '@/domain/format';
 import { useServices } from '@/state/services';
 import type { Turn } from '@/state/training/useLineUp';
 import { useLogbook } from '@/state/useLogbook';
+
+/** In a long queue only the next few are offered at first, so that the set stays in view. */
+const LIKELIEST = 3;
 
 /** Asks who lifted a set that nobody was called for. */
 export function WhoseSet({
@@ -18,6 +21,8 @@ export function WhoseSet({
   const { training } = useServices();
   const ask = useAsk();
   const set = useLogbook((logbook) => logbook.sets.get(setId)?.set);
+  const [showAll, setShowAll] = useState(false);
+  const offered = showAll || turns.length <= LIKELIEST + 1 ? turns : turns.slice(0, LIKELIEST);
 
   const drop = async (): Promise<void> => {
     const sure = await ask({
@@ -39,7 +44,7 @@ export function WhoseSet({
       }
     >
       <Row wrap grow gap="s">
-        {turns.map(({ athleteId, name }) => (
+        {offered.map(({ athleteId, name }) => (
           <Button
             key={athleteId}
             small
@@ -48,7 +53,16 @@ export function WhoseSet({
             onPress={() => training.claim(setId, athleteId)}
           />
         ))}
-        <Button small kind="plain" label="Nobody’s" onPress={drop} />
+        {offered !== turns && (
+          <Button
+            small
+            kind="plain"
+            label="Someone else"
+            style={styles.name}
+            onPress={() => setShowAll(true)}
+          />
+        )}
+        <Button small kind="plain" label="Nobody’s" style={styles.name} onPress={drop} />
       </Row>
     </Notice>
   );

@@ -1,17 +1,28 @@
-import type { Href } from 'expo-router';
-import type { Training } from '@/state/training/training';
+import { router, type Href } from 'expo-router';
+import { showToast } from '@/components/ui';
+import type { Services } from '@/state/services';
 
-/** Finishes the workout, and returns the route of its summary. Null if it kept no session. */
-export function finishWorkout(training: Training): Href | null {
+/** Leaves no earlier copy of the training screen, or of its setup, to go back to. */
+export function showOverTabs(href: Href): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(href);
+}
+
+/** Finishes the workout and shows its summary. False if it kept no session. */
+export function finishWorkout({ training, logbook }: Services): boolean {
   const lifters = training.store.getState().workout?.lifters ?? [];
-  const sessionIds = training.finish();
-  const [id] = sessionIds;
-  if (!id) return null;
-  if (sessionIds.length === 1 && lifters.length === 1)
-    return { pathname: '/session/[id]', params: { id } };
   const athleteIds = lifters.map(({ athleteId }) => athleteId);
-  return {
-    pathname: '/group-summary',
-    params: { sessionIds: sessionIds.join(), athleteIds: athleteIds.join() },
-  };
+  const sessionIds = training.finish();
+  const lastId = sessionIds.at(-1);
+  if (!lastId) {
+    if (lifters.length > 0) showToast('Nothing was lifted, so no session was kept.');
+    return false;
+  }
+  const lifted = sessionIds.map((id) => logbook.sessions.get(id)?.session.athleteId);
+  showOverTabs(
+    new Set([...athleteIds, ...lifted]).size === 1
+      ? `/session/${lastId}`
+      : `/group-summary?sessionIds=${sessionIds.join()}&athleteIds=${athleteIds.join()}`,
+  );
+  return true;
 }

@@ -82,3 +82,16 @@ test('a deleted athlete leaves the queue, and the workout ends with its last one
   gym.logbook.athletes.remove(ids.C);
   expect(gym.state().workout).toBeNull();
 });
+
+test('a set in which nothing counted leaves its lifter next, with no rest to wait for', () => {
+  const { gym, ids, queue } = afterFirstSet();
+  gym.training.startSet(ids.B);
+  gym.training.endSet();
+  expect(queue()).toBe('BCA');
+
+  gym.training.startSet(ids.B);
+  gym.lift(squat(0.7));
+  gym.training.choose(gym.state().live.reps[0].id, 'discard');
+  gym.training.endSet();
+  expect(gym.state().workout.lifters[0]).toMatchObject({ athleteId: ids.B, restingSince: null });
+});

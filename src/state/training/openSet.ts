@@ -28,6 +28,13 @@ export function withNewSet(
   };
 }
 
+/** Opens a set for whoever is next. In a rotation, it waits to be claimed. */
+export function withUncalledSet(logbook: Logbook, workout: Workout, startedAt: string): Workout {
+  const started = withNewSet(logbook, workout, workout.lifters[0].athleteId, startedAt);
+  const inDoubt = workout.lifters.length > 1 && started.set ? [started.set.id] : [];
+  return { ...started, unclaimedSetIds: [...workout.unclaimedSetIds, ...inDoubt] };
+}
+
 export function openSetOf(
   logbook: Logbook,
   { plan, lifters: [lifter], set }: Workout,

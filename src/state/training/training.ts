@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createAnnouncer } from './announcer';
 import { claimSet } from './claimSet';
 import { finishOpenSessions } from './finishOpenSessions';
-import { openSetOf, withNewSet, withoutDeleted } from './openSet';
+import { openSetOf, withNewSet, withoutDeleted, withUncalledSet } from './openSet';
 import { recentRangeM } from './pastSessions';
 import { createRestCues } from './restCues';
 import { SetRecorder } from './setRecorder';
@@ -10,7 +10,10 @@ import type { Logbook } from '@/data/api';
 import type { SetWithReps } from '@/domain/records';
 import { stillnessToEndMs } from '@/domain/training/handsFree';
 import {
+  afterEmptySet,
   afterSet,
+  forNewVisit,
+  isFromEarlierVisit,
   restEndsAt,
   sessionIdsOf,
   withLifter,
@@ -70,6 +73,9 @@ export class Training {
     link.onFrame((bytes, direction) => this.onFrames(bytes, direction));
     link.onBreak(() => this.onBreak());
     logbook.subscribe(() => this.dropDeleted());
+    phone.onForeground((inFront) => {
+      if (inFront && this.store.getState().running && this.wasLeftOpen()) this.resume();
+    });
   }
 
   /** Starts a workout with its first lifter's first set. */
@@ -85,7 +91,10 @@ export class Training {
   /** Changes the workout with one of the functions in domain/training/workout. */
   change(next: (workout: Workout) => Workout): void {
     const { workout } = this.store.getState();
-    if (workout) this.run(next(workout));
+    if (!workout) return;
+    const leftOpen = this.wasLeftOpen();
+    if (leftOpen) finishOpenSessions(this.logbook, null);
+    this.run(next(leftOpen ? forNewVisit(workout) : workout));
   }
 
   startSet(athleteId: string): void {
@@ -101,10 +110,9 @@ export class Training {
       if (!set) return ended;
       this.logbook.recording.endSet(set.id, iso(endedAtMs));
       if (workout.unclaimedSetIds.includes(set.id)) return ended;
-      // A set in which nothing was lifted does not interrupt the rest before it.
-      const [{ athleteId, restingSince }] = workout.lifters;
-      const lifted = this.store.getState().live !== null;
-      return afterSet(ended, athleteId, lifted ? endedAtMs : (restingSince ?? endedAtMs));
+      return this.store.getState().live?.set.repCount
+        ? afterSet(ended, workout.lifters[0].athleteId, endedAtMs)
+        : afterEmptySet(ended, endedAtMs);
     });
   }
 
@@ -142,8 +150,9 @@ export class Training {
   finish(): string[] {
     this.stopCapture();
     const { workout, running } = this.store.getState();
+    const endedAt = running && !this.wasLeftOpen() ? iso(Date.now()) : null;
     this.run(null);
-    finishOpenSessions(this.logbook, running ? iso(Date.now()) : null);
+    finishOpenSessions(this.logbook, endedAt);
     const ids = workout ? [...workout.pastSessionIds, ...sessionIdsOf(workout.lifters)] : [];
     return ids.filter((id) => this.logbook.sessions.get(id));
   }
@@ -154,6 +163,11 @@ export class Training {
 
   barPositionM(): number {
     return this.recorder.tracker.positionM;
+  }
+
+  private wasLeftOpen(): boolean {
+    const { workout } = this.store.getState();
+    return workout !== null && isFromEarlierVisit(workout, Date.now());
   }
 
   private run(workout: Workout | null, running = workout !== null): void {
@@ -196,16 +210,8 @@ export class Training {
   }
 
   private onUncalledLift(): void {
-    const { workout } = this.store.getState();
-    if (workout?.plan.mode !== 'auto') return;
-    const started = withNewSet(
-      this.logbook,
-      workout,
-      workout.lifters[0].athleteId,
-      iso(Date.now()),
-    );
-    const inDoubt = workout.lifters.length > 1 && started.set ? [started.set.id] : [];
-    this.run({ ...started, unclaimedSetIds: [...workout.unclaimedSetIds, ...inDoubt] });
+    if (this.store.getState().workout?.plan.mode !== 'auto') return;
+    this.change((workout) => withUncalledSet(this.logbook, workout, iso(Date.now())));
   }
 
   /** An athlete or the exercise can be deleted, here or by sync, while the workout is open. */

@@ -30,7 +30,7 @@ interface RankingListProps {
 export function RankingList({ exercise, children }: RankingListProps): ReactElement {
   const ranking = useRanking(exercise);
   const open = (athleteId: string): void =>
-    router.push(
+    router.navigate(
       ranking.measure === 'power'
         ? `/athlete/${athleteId}`
         : `/one-rep-max?athleteId=${athleteId}&exerciseId=${exercise.id}`,
@@ -38,6 +38,7 @@ export function RankingList({ exercise, children }: RankingListProps): ReactElem
 
   return (
     <FlashList
+      keyboardShouldPersistTaps="handled"
       data={[...ranking.ranked, ...ranking.unranked]}
       // Rows keep their places when the order changes, so a screen reader meets them in order.
       keyExtractor={(_, place) => String(place)}

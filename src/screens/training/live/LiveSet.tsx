@@ -39,7 +39,10 @@ export function LiveSet({ workout }: { workout: Workout }): ReactElement {
 
   return (
     <>
-      <ScrollView contentContainerStyle={[styles.content, { gap: SPACE.m * scale }]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { gap: SPACE.m * scale }]}
+      >
         <LifterCapsule
           turn={lifter}
           exerciseName={exerciseName}

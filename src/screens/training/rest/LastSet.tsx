@@ -1,5 +1,8 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Column, Panel, Row, Section, Txt } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Column, Icon, Panel, Row, Txt } from '@/components/ui';
 import { formatLoss, formatVelocity } from '@/domain/format';
 import { HEADLINES } from '@/domain/headline';
 import type { Exercise } from '@/domain/records';
@@ -24,33 +27,47 @@ export function LastSet({ turns, headline, lossLimitPct }: LastSetProps): ReactE
   if (!latest) return null;
 
   const { name, set } = latest;
+  const counted = set.repCount > 0;
   const figures: { label: string; value: string; colour?: ColourRole }[] = [
     { label: 'Reps', value: String(set.repCount) },
-    { label: 'Best, m/s', value: formatVelocity(set[HEADLINES[headline].ofSet]) },
+    { label: 'Best, m/s', value: counted ? formatVelocity(set[HEADLINES[headline].ofSet]) : '–' },
     {
-      label: set.stoppedByLimit ? 'Loss, limit hit' : 'Loss',
-      value: formatLoss(set.lossPct),
-      colour: lossLevel(set.lossPct, lossLimitPct),
+      label: set.stoppedByLimit ? 'Limit hit' : 'Loss',
+      value: counted ? formatLoss(set.lossPct) : '–',
+      colour: counted ? lossLevel(set.lossPct, lossLimitPct) : undefined,
     },
   ];
-  const title = [turns.length > 1 && name, `Set ${set.index}`, formatMass(set.loadKg, massUnit)];
+  const title = [
+    `Set ${set.index} done`,
+    formatMass(set.loadKg, massUnit),
+    turns.length > 1 && name,
+  ];
   return (
-    <Section label="Last set">
-      <Panel testID="last set">
-        <Txt type="strong">{title.filter(Boolean).join(' · ')}</Txt>
-        <Row>
-          {figures.map(({ label, value, colour }) => (
-            <Column key={label} grow accessible>
-              <Txt type="heading" digits colour={colour}>
-                {value}
-              </Txt>
-              <Txt type="caption" colour="muted" numberOfLines={1}>
-                {label}
-              </Txt>
-            </Column>
-          ))}
-        </Row>
-      </Panel>
-    </Section>
+    <Panel testID="last set" onPress={() => router.navigate(`/session/${set.sessionId}`)}>
+      <Row>
+        <Column grow>
+          <Txt type="strong" numberOfLines={1}>
+            {title.filter(Boolean).join(' · ')}
+          </Txt>
+        </Column>
+        <Icon icon={ChevronRight} colour="muted" size={18} />
+      </Row>
+      <Row>
+        {figures.map(({ label, value, colour }) => (
+          <Column key={label} style={styles.figure}>
+            <Txt type="heading" digits colour={colour}>
+              {value}
+            </Txt>
+            <Txt type="caption" colour="muted" numberOfLines={1}>
+              {label}
+            </Txt>
+          </Column>
+        ))}
+      </Row>
+    </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,102 +1,98 @@
-import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useRef, type ReactElement } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { LoadField } from '../LoadField';
 import { TrainingNotices } from '../TrainingNotices';
 import { useLoadText } from '../useLoadText';
 import { LastSet } from './LastSet';
-import { Latecomers } from './Latecomers';
+import { NextUp } from './NextUp';
 import { Queue } from './Queue';
 import { RestRing } from './RestRing';
-import { Button, Column, Row, Txt } from '@/components/ui';
-import { withTurn, type Workout } from '@/domain/training/workout';
+import { Button, Column, Row, showToast, SquareButton, Txt } from '@/components/ui';
+import type { Workout } from '@/domain/training/workout';
 import { RestAdvice } from '@/screens/progress/RestAdvice';
 import { useServices } from '@/state/services';
 import { useLineUp } from '@/state/training/useLineUp';
-import { PAGE_WIDTH, SPACE } from '@/theme';
+import { SPACE } from '@/theme';
 
-export function Rest({
-  workout,
-  onFinish,
-}: {
+interface RestProps {
   workout: Workout;
+  onAddAthlete: () => void;
   onFinish: () => void;
-}): ReactElement {
+}
+
+export function Rest({ workout, onAddAthlete, onFinish }: RestProps): ReactElement {
   const { training } = useServices();
   const { exerciseName, headline, turns } = useLineUp(workout);
+  const { width, height } = useWindowDimensions();
+  const content = useRef<ScrollView>(null);
   const { plan } = workout;
   const [next, ...waiting] = turns;
   const rotation = waiting.length > 0;
   const setLoad = (loadKg: number): void => training.setLoad(next.athleteId, loadKg);
   const load = useLoadText(next.athleteId, next.loadKg, setLoad);
   const handsFree = !rotation && plan.mode === 'auto';
+  const sideways = width > height;
+
+  const finish = (): void => {
+    if (workout.unclaimedSetIds.length === 0) return onFinish();
+    content.current?.scrollTo({ y: 0 });
+    showToast('First say whose repetitions those were.');
+  };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Row gap="s" style={[styles.column, styles.edge]}>
+      <Row style={styles.edge}>
+        <SquareButton icon={ChevronLeft} label="Back" onPress={() => router.dismissTo('/')} />
         <Column grow>
-          <Txt role="heading" type="title">
+          <Txt role="heading" type="heading">
             Rest
           </Txt>
-          <Txt colour="muted" numberOfLines={1}>
-            {rotation ? exerciseName : `${next.name} · ${exerciseName}`}
+          <Txt type="caption" colour="muted" numberOfLines={1}>
+            {rotation ? exerciseName : `${exerciseName} · ${next.name}`}
           </Txt>
         </Column>
-        <Latecomers workout={workout} />
+        <SquareButton icon={UserPlus} label="Add an athlete" onPress={onAddAthlete} />
       </Row>
       <ScrollView
+        ref={content}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.column, styles.content]}
+        contentContainerStyle={styles.content}
       >
         <TrainingNotices workout={workout} turns={turns} />
-        {rotation ? (
-          <Row gap="l">
-            <RestRing small restingSince={next.restingSince} restSec={plan.restSec} />
-            <Column grow gap="xs">
-              <Txt type="capitals" colour="accent">{`Next up · set ${next.sets.length + 1}`}</Txt>
-              <Txt type="heading" testID="next up" numberOfLines={2}>
-                {next.name}
-              </Txt>
-              <Button
-                small
-                kind="plain"
-                label="Skip"
-                style={styles.skip}
-                onPress={() =>
-                  training.change((now) => withTurn(now, next.athleteId, turns.length))
-                }
+        <Column gap="l" style={sideways && styles.sideways}>
+          <Column gap="l" grow={sideways}>
+            {rotation ? (
+              <NextUp turn={next} restSec={plan.restSec} />
+            ) : (
+              <RestRing restingSince={next.restingSince} restSec={plan.restSec} />
+            )}
+            <LastSet turns={turns} headline={headline} lossLimitPct={plan.lossLimitPct} />
+          </Column>
+          <Column gap="l" grow={sideways}>
+            <LoadField
+              label="Next load"
+              hint={handsFree ? 'Just lift, and the next set starts by itself.' : undefined}
+              {...load.field}
+            />
+            {next.session && next.sets.length > 0 && (
+              <RestAdvice
+                athleteId={next.athleteId}
+                exerciseId={plan.exerciseId}
+                sessionId={next.session.id}
+                zone={plan.zone}
+                loadKg={next.loadKg}
+                onUseLoad={setLoad}
               />
-            </Column>
-          </Row>
-        ) : (
-          <RestRing restingSince={next.restingSince} restSec={plan.restSec} />
-        )}
-        <LoadField
-          label="Next load"
-          hint={handsFree ? 'Just lift, and the next set starts by itself.' : undefined}
-          {...load.field}
-        />
-        {next.session && next.sets.length > 0 && (
-          <RestAdvice
-            athleteId={next.athleteId}
-            exerciseId={plan.exerciseId}
-            sessionId={next.session.id}
-            zone={plan.zone}
-            loadKg={next.loadKg}
-            onUseLoad={setLoad}
-          />
-        )}
-        {rotation && <Queue waiting={waiting} />}
-        <LastSet turns={turns} headline={headline} lossLimitPct={plan.lossLimitPct} />
+            )}
+            {rotation && <Queue waiting={waiting} />}
+          </Column>
+        </Column>
       </ScrollView>
-      <Row gap="s" style={[styles.column, styles.edge]}>
-        <Button
-          grow
-          kind="plain"
-          label="Finish session"
-          disabled={workout.unclaimedSetIds.length > 0}
-          onPress={onFinish}
-          style={styles.button}
-        />
+      <Row gap="s" style={styles.edge}>
+        <Button grow kind="plain" label="Finish session" onPress={finish} style={styles.button} />
         <Button
           grow
           label="Next set"
@@ -111,14 +107,8 @@ export function Rest({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: {
-    width: '100%',
-    maxWidth: PAGE_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: SPACE.gutter,
-  },
-  edge: { paddingVertical: SPACE.m },
-  content: { gap: SPACE.l, paddingTop: SPACE.s, paddingBottom: SPACE.l },
-  skip: { alignSelf: 'flex-start', paddingHorizontal: SPACE.gutter },
-  button: { minHeight: 64, paddingHorizontal: SPACE.s },
+  edge: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.m },
+  content: { gap: SPACE.l, padding: SPACE.gutter, paddingTop: SPACE.s },
+  sideways: { flexDirection: 'row', gap: SPACE.xxl },
+  button: { minHeight: 64, alignSelf: 'stretch', paddingHorizontal: SPACE.s },
 });

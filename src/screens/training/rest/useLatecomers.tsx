@@ -1,14 +1,12 @@
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useBodyMassGate } from '../useBodyMassGate';
-import { SquareButton } from '@/components/ui';
 import { withEntrants, type Workout } from '@/domain/training/workout';
 import { AthleteSheet } from '@/screens/roster/AthleteSheet';
 import { useServices } from '@/state/services';
 import { lastOpeningLoadKg } from '@/state/training/pastSessions';
 
 /** Adds athletes to the workout, each at their usual opening load or else at the bar's. */
-export function Latecomers({ workout }: { workout: Workout }): ReactElement {
+export function useLatecomers(workout: Workout): { sheet: ReactElement | null; pick: () => void } {
   const { logbook, training } = useServices();
   const [picking, setPicking] = useState(false);
   const bodyMass = useBodyMassGate();
@@ -24,18 +22,15 @@ export function Latecomers({ workout }: { workout: Workout }): ReactElement {
     bodyMass.check({ exerciseId, athleteIds, proceed });
   };
 
-  return (
-    <>
-      <SquareButton icon={UserPlus} label="Add an athlete" onPress={() => setPicking(true)} />
-      {picking && (
-        <AthleteSheet
-          chosen={[]}
-          hidden={workout.lifters.map(({ athleteId }) => athleteId)}
-          onDone={add}
-          onClose={() => setPicking(false)}
-        />
-      )}
-      {bodyMass.sheet}
-    </>
+  const sheet = picking ? (
+    <AthleteSheet
+      chosen={[]}
+      hidden={workout.lifters.map(({ athleteId }) => athleteId)}
+      onDone={add}
+      onClose={() => setPicking(false)}
+    />
+  ) : (
+    bodyMass.sheet
   );
+  return { sheet, pick: () => setPicking(true) };
 }

@@ -22,7 +22,6 @@ export function AppShell(): ReactElement | null {
     <GestureHandlerRootView>
       <RootSiblingParent>
         <TapShield>
-          {' '}
           <Questions>
             <StatusBar style="auto" />
             <Stack

@@ -36,7 +36,7 @@ export function TrainingScreen(): ReactElement {
       <View style={styles.stage}>
         <LinearGradient colors={TRAINING_BACKDROP} style={StyleSheet.absoluteFill} />
         <SafeAreaView style={styles.fill}>
-          {workout && <SetOrRest workout={workout} onFinish={finish} />}{' '}
+          {workout && <SetOrRest workout={workout} onFinish={finish} />}
         </SafeAreaView>
       </View>
     </FixedColours>

@@ -39,7 +39,7 @@ export interface Digest<T> {
   value: T;
 }
 
-export interface StorageHealth {
+interface StorageHealth {
   /** Writes that the disk refused. They are kept in memory, readable, and tried again. */
   unsavedWrites: number;
   /** Records that could not be read and were set aside. */

@@ -52,7 +52,7 @@ export const exerciseSchema = z.object({
   createdAt: instant,
 });
 
-export const zoneSchema = z.object({ minMs: within(LIMITS.zoneMs), maxMs: within(LIMITS.zoneMs) });
+const zoneSchema = z.object({ minMs: within(LIMITS.zoneMs), maxMs: within(LIMITS.zoneMs) });
 
 export const sessionSchema = z.object({
   ...stamp,
@@ -98,7 +98,7 @@ export const liftSetSchema = z.object({
   stoppedByLimit: z.boolean(),
 });
 
-export const repetitionSchema = z.object({
+const repetitionSchema = z.object({
   ...stamp,
   setId: id,
   /** Place in the set, from 1, discarded repetitions included. */

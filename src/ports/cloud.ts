@@ -14,13 +14,14 @@ import type { Kind, RecordOf } from '@/domain/records';
  */
 
 export const CLOUD_FORMAT = 1;
-export const CHUNK_BYTES = 250_000;
+/** Firestore passes each byte as an argument, and the stack of Hermes holds about 128,000. */
+export const CHUNK_BYTES = 62_500;
 /** Of samples, for one repetition and for one commit. */
-export const MOST_SAMPLE_BYTES = 10 * CHUNK_BYTES;
+export const MOST_SAMPLE_BYTES = 40 * CHUNK_BYTES;
 /** In one commit, chunks included. The SDK encodes a commit in one go, which must not delay a cue. */
 export const MOST_WRITES = 50;
 
-export interface CloudStamp {
+interface CloudStamp {
   format: number;
   /** Counts the writes of this document. */
   revision: number;
@@ -51,7 +52,7 @@ export interface FoundDocument {
   data: unknown;
 }
 
-export interface ChangePage {
+interface ChangePage {
   documents: FoundDocument[];
   /** Names the last document, in a form of the adapter's choice. Null for an empty page. */
   cursor: string | null;

@@ -1,16 +1,11 @@
 import assert from 'node:assert/strict';
 import type { Draw } from '../../dev/lifts';
-import { plausibleLift } from '../../dev/storage/seedLifts';
 import { contentsOf } from './consistency';
 import type { Ledger } from './ledger';
+import { newRep, newSession, newSet, traceOf } from './lifts';
 import type { Phone } from './phone';
 import type { SessionFacts } from '@/data/api';
 import type { SetFacts } from '@/domain/deriveSet';
-
-export const traceOf = (repId: string) => ({
-  tMs: Int32Array.from(repId, (_, at) => at * 10),
-  posUm: Int32Array.from(repId, (letter) => letter.charCodeAt(0)),
-});
 
 /**
  * What a coach can do on one phone. `attempt` may kill the app part of the way through, so each
@@ -24,7 +19,6 @@ export function actionsOn(
 ) {
   const pick = <T>(items: readonly T[]): T | undefined => items[Math.floor(draw(0, items.length))];
   const number = () => Math.floor(draw(20, 200));
-  const time = () => new Date(phone.now()).toISOString();
   const before = phone.logbook;
   const seen = contentsOf(before);
   const [athlete, exercise, set] = [pick(seen.athletes), pick(seen.exercises), pick(seen.sets)];
@@ -41,22 +35,14 @@ export function actionsOn(
   }
 
   function lift(into: SessionFacts, open?: SetFacts) {
-    const { newId, saveReps } = before.recording;
-    const facts = open ?? {
-      ...{ id: newId(into.startedAt), sessionId: into.id, loadKg: number(), bodyMassKg: 80 },
-      ...{ includeBodyMass: false, targetReps: null, startedAt: time(), endedAt: null },
-      ...{ methodVersion: 1, sampleRateHz: 100 },
-    };
+    const { saveReps } = before.recording;
+    const facts = open ?? newSet(phone, into, number());
     ledger.openSets.add(facts.id);
-    const lifted = Array.from({ length: open ? 1 : 2 }, () => ({
-      ...plausibleLift(number() / 128),
-      ...{ id: newId(into.startedAt), setId: facts.id, recordedAt: time(), hasGap: false },
-      ...{ strayReason: null, userChoice: null },
-    }));
+    const lifted = Array.from({ length: open ? 1 : 2 }, () => newRep(phone, facts, number() / 128));
     attempt(() => {
       saveReps(into, facts, lifted, new Map(lifted.map(({ id }) => [id, traceOf(id)])));
-      if (draw() < 0.7) before.recording.endSet(facts.id, time());
-      if (draw() < 0.4) before.recording.finishSession(into.id, time());
+      if (draw() < 0.7) before.recording.endSet(facts.id, phone.time());
+      if (draw() < 0.4) before.recording.finishSession(into.id, phone.time());
     });
     for (const { id } of lifted)
       if (phone.logbook.reps.get(id)) ledger.recorded(id, into.athleteId);
@@ -92,15 +78,8 @@ export function actionsOn(
     },
     startSession() {
       if (!athlete || !exercise) return;
-      const startedAt = time();
-      lift({
-        ...{
-          id: before.recording.newId(startedAt),
-          athleteId: athlete.id,
-          exerciseId: exercise.id,
-        },
-        ...{ startedAt, mode: 'auto', lossLimitPct: pick([10, 40])!, restSec: 60, zone: null },
-      });
+      const lossLimitPct = pick([10, 40])!;
+      lift(newSession(phone, { athleteId: athlete.id, exerciseId: exercise.id, lossLimitPct }));
     },
     liftMore() {
       const into = pick(before.sessions.unfinished());
@@ -132,8 +111,10 @@ export function actionsOn(
     },
     split() {
       if (!set || reps.length < 2) return;
-      attempt(() => before.sets.split(set.id, reps.at(-1)!.id));
-      ledger.contest(reps.at(-1)!.id);
+      const { id } = reps.at(-1)!;
+      attempt(() => before.sets.split(set.id, id));
+      const { setId } = phone.logbook.reps.get(id)!;
+      if (setId !== set.id) ledger.split(id, setId);
     },
     move() {
       if (!set || !session || !athlete || !exercise) return;

@@ -11,6 +11,8 @@ export class Ledger {
   readonly deleted = new Map<string, (string | undefined)[]>();
   /** The sessions that each repetition was moved to. */
   private readonly moves = new Map<string, string[]>();
+  /** The repetition of each set that a split made. Its delete is also that set's. */
+  private readonly splitOff = new Map<string, string>();
   /** Records whose fate the rules leave to the order of events. */
   private readonly contested = new Set<string>();
   private readonly edits = new Map<
@@ -28,6 +30,11 @@ export class Ledger {
   moved(repId: string, sessionId: string, athleteId: string) {
     append(this.moves, repId, sessionId);
     this.contest(athleteId);
+  }
+
+  split(repId: string, setId: string) {
+    this.splitOff.set(setId, repId);
+    this.contest(repId);
   }
 
   edited<T extends { id: string; updatedAt: string }>(record: T, field: keyof T & string) {
@@ -73,7 +80,12 @@ export class Ledger {
 
     for (const record of [...athletes, ...sessions, ...sets, ...reps]) {
       const edits = this.edits.get(record.id);
-      if (!edits || this.deleted.has(record.id) || this.contested.has(record.id)) continue;
+      if (
+        !edits ||
+        this.deleted.has(this.splitOff.get(record.id) ?? record.id) ||
+        this.contested.has(record.id)
+      )
+        continue;
       const latest = edits.filter((edit) =>
         edits.every((other) => other.updatedAt <= edit.updatedAt),
       );

@@ -26,6 +26,10 @@ export class Phone {
     public skewMs = 0,
   ) {}
 
+  time() {
+    return new Date(this.now()).toISOString();
+  }
+
   now() {
     return Date.UTC(2026, 0, 31, 12) + this.skewMs + ++this.ticks;
   }

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { seeded } from '../../dev/lifts';
-import { actionsOn, traceOf } from './actions';
+import { actionsOn } from './actions';
 import { assertConsistent, assertSame, type Contents } from './consistency';
 import { Ledger } from './ledger';
+import { traceOf } from './lifts';
 import { atOnce, DAY_MS, Phone } from './phone';
 import { PARENTS_FIRST } from '@/data/store/kinds';
 import type { Cloud, CloudDocument } from '@/ports/cloud';
@@ -11,13 +12,27 @@ type Action = keyof ReturnType<typeof actionsOn>;
 
 const OPENING: Action[] = ['addAthlete', 'addAthlete', 'addExercise', 'startSession', 'liftMore'];
 const ODDS: Record<Action, number> = {
-  ...{ addAthlete: 1, addExercise: 1, startSession: 3, liftMore: 5, switchRaw: 1 },
-  ...{ rename: 1, writeNotes: 2, correctLoad: 3, choose: 3, split: 2, move: 4 },
-  ...{ removeSet: 2, removeSession: 1, removeAthlete: 1, removeExercise: 1 },
+  addAthlete: 1,
+  addExercise: 1,
+  startSession: 3,
+  liftMore: 5,
+  switchRaw: 1,
+  rename: 1,
+  writeNotes: 2,
+  correctLoad: 3,
+  choose: 3,
+  split: 2,
+  move: 4,
+  removeSet: 2,
+  removeSession: 1,
+  removeAthlete: 1,
+  removeExercise: 1,
 };
 const ACTIONS = Object.entries(ODDS).flatMap(([name, odds]) =>
   Array<Action>(odds).fill(name as Action),
 );
+/** A run that pauses here has its first commit on the way. */
+const CALLS_TO_PULL = 5;
 const MARKER_FIELDS = ['deleted', 'format', 'id', 'moves', 'revision', 'sampleBytes', 'updatedAt'];
 
 /** The cloud holds what the phones show and bare markers. Returns the markers' ids. */
@@ -93,7 +108,7 @@ export async function simulate(
 
   async function syncAWhile(phone: Phone, killed: boolean) {
     if (killed) phone.storage.dieAfter(below(30));
-    let calls = draw() < 0.5 ? 60 : 1 + below(9);
+    let calls = [60, CALLS_TO_PULL, 1 + below(9)][below(3)]!;
     do {
       const chance = draw();
       await phone.step(chance < 0.02 ? 'outage' : chance < 0.06 ? 'lostAnswer' : 'answered');
@@ -106,8 +121,9 @@ export async function simulate(
     for (const action of OPENING) act(first, action);
     for (const phone of new Set([first, ...phones])) await phone.sync();
 
-    for (let step = 0; step < steps; step++) {
-      const [phone, killed] = [phones[below(3)]!, draw() < 0.1];
+    for (let step = 0, phone = first; step < steps; step++) {
+      if (draw() < 0.6) phone = phones[below(3)]!;
+      const killed = draw() < 0.1;
       const action = draw() < 0.5 ? ACTIONS[below(ACTIONS.length)] : undefined;
       story.push(`${phone.name} ${action ?? 'sync'}${killed ? ' (killed)' : ''}`);
       if (action) act(phone, action, killed);

@@ -62,8 +62,7 @@ export function merge(kind: Kind, local: Entry, remote: Remote, unsent: boolean)
   const differs = deleted
     ? !remote.record.deleted
     : isLater || (unsent && alters<object>(remote.record, local.record));
-  return {
-    entry: { ...remote, record, moves, placedHere: keepsPlace(kind, local, remote) || undefined },
-    ahead: differs || moves > remote.moves,
-  };
+  const ahead = differs || moves > remote.moves;
+  const placedHere = (ahead && keepsPlace(kind, local, remote)) || undefined;
+  return { entry: { ...remote, record, moves, placedHere }, ahead };
 }

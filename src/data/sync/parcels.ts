@@ -6,41 +6,43 @@ import { nextDocument } from './documents';
 import { chunkWrites, samplesToSend } from './rawSamples';
 import type { CloudWrite } from '@/ports/cloud';
 
+export type Snapshot = Ref & { entry: Entry };
+
 /** One record as it is sent, with the chunks that must change together with it. */
-export interface Parcel extends Ref {
-  entry: Entry;
+export interface Parcel extends Snapshot {
   /** What the cloud will hold of its samples, and how much of that travels now. */
   sampleBytes: number;
   carriedBytes: number;
   writes: CloudWrite[];
 }
 
-function pack(store: Store, ref: Ref): Parcel[] {
-  const entry = store.records.entry(ref.kind, ref.id);
-  if (!entry) {
-    // It is damaged, and has been reported as that.
-    store.unsent.mark(ref, false);
-    store.refused.mark(ref, false);
-    return [];
+/** The records as they all are at this one moment, children first. */
+export function snapshot(store: Store, refs: readonly Ref[]): Snapshot[] {
+  const taken: Snapshot[] = [];
+  for (const kind of CHILDREN_FIRST) {
+    for (const ref of refs.filter((one) => one.kind === kind)) {
+      const entry = store.records.entry(kind, ref.id);
+      if (entry) taken.push({ kind, id: ref.id, entry });
+      // Otherwise it is damaged, and has been reported as that.
+      else for (const list of [store.unsent, store.refused]) list.mark(ref, false);
+    }
   }
+  return taken;
+}
+
+export function pack(store: Store, taken: Snapshot): Parcel {
+  const { kind, id, entry } = taken;
   const { deleted } = entry.record;
-  const coded = samplesToSend(store, ref);
+  const coded = deleted ? null : samplesToSend(store, taken);
   const sampleBytes = deleted ? 0 : (coded?.length ?? entry.sampleBytes);
   const writes: CloudWrite[] = [
-    { collection: ref.kind, id: ref.id, document: nextDocument(entry, sampleBytes) },
-    ...(coded || deleted ? chunkWrites(ref.id, entry.sampleBytes, coded) : []),
+    { collection: kind, id, document: nextDocument(entry, sampleBytes) },
+    ...(coded || deleted ? chunkWrites(id, entry.sampleBytes, coded) : []),
   ];
-  return [{ ...ref, entry, sampleBytes, carriedBytes: coded?.length ?? 0, writes }];
+  return { ...taken, sampleBytes, carriedBytes: coded?.length ?? 0, writes };
 }
 
-/** The records as they are at this one moment, children first. */
-export function packAll(store: Store, refs: readonly Ref[]): Parcel[] {
-  return CHILDREN_FIRST.flatMap((kind) => refs.filter((ref) => ref.kind === kind)).flatMap((ref) =>
-    pack(store, ref),
-  );
-}
-
-/** A record that has changed since it was packed stays unsent. */
+/** A record that has changed since its snapshot stays unsent. */
 export function acknowledge(store: Store, parcel: Parcel): void {
   const { kind, id, entry: sent, sampleBytes } = parcel;
   const entry = store.records.entry(kind, id);

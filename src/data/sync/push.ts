@@ -2,7 +2,7 @@ import { PARENTS_FIRST, type Ref } from '../store/kinds';
 import { SHELF } from '../store/layout';
 import { absorb, isUnreadable } from './absorb';
 import { inSlices, type CloudJob } from './job';
-import { acknowledge, packAll, type Parcel } from './parcels';
+import { acknowledge, pack, snapshot, type Parcel, type Snapshot } from './parcels';
 import { MOST_SAMPLE_BYTES, MOST_WRITES } from '@/ports/cloud';
 
 /** With this many in a row, the rules are refusing more than the odd record. */
@@ -65,8 +65,10 @@ export async function pushRecords(job: CloudJob, list: 'unsent' | 'refused'): Pr
 
   const batch: Parcel[] = [];
   let [writes, bytes] = [0, 0];
-  async function add(parcels: readonly Parcel[]): Promise<void> {
-    for (const parcel of parcels) {
+  async function add(records: readonly Snapshot[]): Promise<void> {
+    for (const record of records) {
+      if (isOver(push)) return;
+      const parcel = pack(store, record);
       writes += parcel.writes.length;
       bytes += parcel.carriedBytes;
       if (writes > MOST_WRITES || bytes > MOST_SAMPLE_BYTES) {
@@ -80,15 +82,15 @@ export async function pushRecords(job: CloudJob, list: 'unsent' | 'refused'): Pr
   await job.pace();
   // Live athletes and exercises go first, so that other phones can show each day as it arrives.
   const days = store[list].days();
-  const roster = packAll(store, dueOn(SHELF.roster));
+  const roster = snapshot(store, dueOn(SHELF.roster));
   await add(roster.filter(({ entry }) => !entry.record.deleted));
   for (const day of days) {
     if (isOver(push)) break;
-    // Parsing is the slow part, so it is done in slices before the day is packed at one go.
+    // Parsing is the slow part, so it is done in slices before the day's snapshot.
     await inSlices(job, dueOn(day), (slice) => {
       for (const { kind, id } of slice) store.records.entry(kind, id);
     });
-    await add(packAll(store, dueOn(day)));
+    await add(snapshot(store, dueOn(day)));
   }
   await add(roster.filter(({ entry }) => entry.record.deleted));
   await send(push, batch);

@@ -50,8 +50,8 @@ service cloud.firestore {
   }
 
   function isChunk(id, d) {
-    return id.matches('[\\w-]{1,64}_\\d') && d.size() == 1
-      && d.bytes is bytes && d.bytes.size() <= 250000;
+    return id.matches('[\\w-]{1,64}_\\d{1,2}') && d.size() == 1
+      && d.bytes is bytes && d.bytes.size() <= 62500;
   }
 
   // The shapes below mirror src/domain/records.ts. Reading a missing field denies the request, so

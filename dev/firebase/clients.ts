@@ -1,6 +1,11 @@
 import type { FirebaseClients } from '@/services/firebase/servers';
 import { initializeApp } from 'firebase/app';
-import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth';
+import {
+  connectAuthEmulator,
+  initializeAuth,
+  inMemoryPersistence,
+  type Persistence,
+} from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { EMULATORS, PROJECT_ID } from './project';
@@ -13,7 +18,7 @@ interface Options {
 /** One phone's Firebase SDK, pointed at the emulators. Each name has a sign-in of its own. */
 export function connectToEmulators(
   name: string,
-  { persistence, at = EMULATORS }: Options = {},
+  { persistence = inMemoryPersistence, at = EMULATORS }: Options = {},
 ): FirebaseClients {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: PROJECT_ID }, name);
   const auth = initializeAuth(app, { persistence });

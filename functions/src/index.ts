@@ -12,8 +12,10 @@ initializeApp();
  * Removes the caller's cloud data and then their account. A call does a bounded share of the work,
  * so the app calls again until it is `done`. Any call may be repeated.
  */
-export const deleteAccount = onCall(async ({ auth }): Promise<Removal> => {
+export const deleteAccount = onCall(async ({ auth, data }): Promise<Removal> => {
   if (!auth) throw new HttpsError('unauthenticated', 'Sign in to delete an account.');
+  // A phone may be signed in to another account by the time that it calls again.
+  if (data?.uid !== auth.uid) throw new HttpsError('permission-denied', 'Name your own account.');
   const firestore = getFirestore();
 
   // Tokens outlive their account by up to an hour. The rules refuse their writes once this marker

@@ -17,7 +17,7 @@ export interface AccountServer {
   /** Must come shortly before the first `deleteSome`. */
   confirmPassword(password: string): Promise<void>;
   /** Removes a share of the account's documents, and with the last of them the account. */
-  deleteSome(): Promise<{ removed: number; done: boolean }>;
+  deleteSome(userId: string): Promise<{ removed: number; done: boolean }>;
   /** Whether some phone has begun to delete this account. */
   isClosed(userId: string): Promise<boolean>;
 }

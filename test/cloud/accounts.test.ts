@@ -14,6 +14,8 @@ const problemOf = (call: Promise<unknown>) =>
     (error) => error.problem ?? error,
   );
 
+afterEach(() => jest.useRealTimers());
+
 /** A connection to an emulator that can be cut. */
 async function lineTo({ host, port }) {
   const sockets = [];
@@ -93,12 +95,14 @@ test('offline, every call fails as unreachable, and none answers as if the cloud
   const cloud = cloudOf(clients.auth.currentUser.uid);
 
   Object.values(at).forEach(({ cut }) => cut());
+  // The SDK leaves a timer running after each failed request.
+  jest.useFakeTimers();
   const calls = [
     accounts.signIn(email, password),
     accounts.resetPassword(email),
     accounts.confirmPassword(password),
     accounts.isClosed(cloud.uid),
-    accounts.deleteSome(),
+    accounts.deleteSome(cloud.uid),
     cloud.changes('reps', null, 10),
     cloud.find('reps', ['one']),
     cloud.commit([]),

@@ -16,7 +16,7 @@ async function callWithOldSignIn({ auth }) {
         'Content-Type': 'application/json',
         Authorization: `Bearer ${token.split('.')[0]}.${payload}.`,
       },
-      body: JSON.stringify({ data: null }),
+      body: JSON.stringify({ data: { uid: claims.sub } }),
     },
   );
   return response.json();
@@ -30,9 +30,18 @@ async function clientWithData() {
 }
 
 test('someone signed out is refused', async () => {
-  await expect(newClient().accounts.deleteSome()).rejects.toMatchObject({
+  await expect(newClient().accounts.deleteSome('anyone')).rejects.toMatchObject({
     code: 'functions/unauthenticated',
   });
+});
+
+test('a call meant for another account deletes neither', async () => {
+  const [caller, meant] = [await clientWithData(), await clientWithData()];
+  await expect(caller.accounts.deleteSome(meant.cloud.uid)).rejects.toMatchObject({
+    code: 'functions/permission-denied',
+  });
+  expect(await storedFor(caller.cloud.uid)).toHaveLength(3);
+  expect(await storedFor(meant.cloud.uid)).toHaveLength(3);
 });
 
 test('without a recent sign-in, nothing is deleted', async () => {
@@ -47,18 +56,18 @@ test("the caller's data and account go, nobody else's do, and the call can be re
   const [{ accounts, cloud, email }, bystander] = [await clientWithData(), await clientWithData()];
   await plantDocuments([`users/${cloud.uid}`, `users/${cloud.uid}/plans/absent/seats/one`]);
 
-  expect(await accounts.deleteSome()).toEqual({ removed: 3, done: true });
+  expect(await accounts.deleteSome(cloud.uid)).toEqual({ removed: 3, done: true });
   expect(await storedFor(cloud.uid)).toEqual([]);
   expect(await storedFor(bystander.cloud.uid)).toHaveLength(3);
   await expect(signedInClient(email)).rejects.toMatchObject({ problem: 'wrongPassword' });
-  expect(await accounts.deleteSome()).toEqual({ removed: 0, done: true });
+  expect(await accounts.deleteSome(cloud.uid)).toEqual({ removed: 0, done: true });
 });
 
 test("another phone's token, though still valid, cannot write afterwards", async () => {
   const client = await clientWithData();
   const other = await signedInClient(client.email);
   await client.accounts.confirmPassword(TEST_LOGIN.password);
-  await client.accounts.deleteSome();
+  await client.accounts.deleteSome(client.cloud.uid);
 
   expect(await other.cloud.commit([markerWrite('two')])).toBe('refused');
   expect(await other.accounts.isClosed(other.cloud.uid)).toBe(true);
@@ -72,7 +81,10 @@ test('a large account is closed at once, and a later call finishes it with no pa
     Array.from({ length: 2050 }, (_, n) => `users/${uid}/${n % 2 ? 'reps' : 'sets'}/${n}`),
   );
 
-  expect(await client.accounts.deleteSome()).toEqual({ removed: 2000, done: false });
+  expect(await client.accounts.deleteSome(client.cloud.uid)).toEqual({
+    removed: 2000,
+    done: false,
+  });
   const other = await signedInClient(client.email);
   expect(await other.cloud.commit([markerWrite('one')])).toBe('refused');
 

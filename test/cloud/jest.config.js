@@ -8,6 +8,9 @@ module.exports = {
   globalSetup: '<rootDir>/test/cloud/setUp.ts',
   globalTeardown: '<rootDir>/test/cloud/tearDown.ts',
   moduleNameMapper,
-  transform,
+  // The adapters run on the builds of the Firebase SDK that a phone gets.
+  testEnvironmentOptions: { customExportConditions: ['react-native', 'browser'] },
+  transform: { ...transform, '\\.(esm\\.js|mjs)$': '@swc/jest' },
+  transformIgnorePatterns: [],
   testTimeout: 3 * testTimeout,
 };

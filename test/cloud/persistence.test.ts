@@ -1,8 +1,3 @@
-/**
- * These conditions load the React Native build of Firebase Auth.
- *
- * @jest-environment-options {"customExportConditions": ["react-native", "browser"]}
- */
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, signInWithEmailAndPassword } from 'firebase/auth';
 import { emulatorUrl, PROJECT_ID, TEST_LOGIN } from '../../dev/firebase/project';

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"customExportConditions": ["node"]} */
 import {
   collection,
   collectionGroup,

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"customExportConditions": ["node"]} */
 import { randomUUID } from 'node:crypto';
 import { inspect } from 'node:util';
 import { doc, setDoc, Timestamp } from 'firebase/firestore';

@@ -192,6 +192,7 @@ test('access: Delete account keeps the data, and the next account to sign in is 
   await openTab(page, 'Settings');
   await expect(syncRow(page)).toContainText('Sync failed');
   await expect(button(page, 'Retry')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('access: signed out, the app asks Firebase for nothing, and a failed sign-in says why', async ({

@@ -28,7 +28,7 @@ const WHY_SIGN_IN = {
   deleted: 'Your account was deleted. Nothing is syncing.',
 };
 
-const openAccount = (): void => router.push('/account');
+const openAccount = (): void => router.navigate('/account');
 
 /** The account and sync rows of Settings. */
 export function AccountSection(): ReactElement | null {

@@ -14,7 +14,7 @@ import { useLogbook } from '@/state/useLogbook';
 
 export function SignedInPage({ email }: { email: string }): ReactElement {
   const { syncNow, signOut } = useAccountActions();
-  const { syncing } = useAccount();
+  const { syncing, deletion } = useAccount();
   const { title, detail, failed } = useSyncWords();
   const pending = useLogbook(({ sync }) => sync.pendingCount());
   const unsent =
@@ -44,12 +44,18 @@ export function SignedInPage({ email }: { email: string }): ReactElement {
       </RowGroup>
       <RowGroup label="Signed in">
         <ItemRow icon={CircleUser} title="Email" detail={email} />
-        <ItemRow icon={LogOut} title="Sign out" trailing={null} onPress={leaving.take} />
+        <ItemRow
+          icon={LogOut}
+          title="Sign out"
+          trailing={null}
+          disabled={deletion !== null}
+          onPress={leaving.take}
+        />
         <ItemRow
           danger
           icon={Trash}
           title="Delete account"
-          onPress={() => router.push('/delete-account')}
+          onPress={() => router.navigate('/delete-account')}
         />
       </RowGroup>
     </Page>

@@ -68,9 +68,9 @@ export function createAccountServer(
       await answerWithin(PATIENCE_MS, reauthenticateWithCredential(user, credential));
     },
 
-    async deleteSome() {
+    async deleteSome(uid) {
       const call = httpsCallable(functions, 'deleteAccount');
-      return removalSchema.parse((await answerWithin(DELETION_PATIENCE_MS, call())).data);
+      return removalSchema.parse((await answerWithin(DELETION_PATIENCE_MS, call({ uid }))).data);
     },
 
     async isClosed(userId) {

@@ -36,8 +36,7 @@ export function createActions(needs: AccountNeeds, syncing: Syncing): AccountAct
   }
 
   function whyEnded(): 'deleted' | 'expired' | null {
-    if (store.getState().deletion?.step === 'removing') return 'deleted';
-    return settings.get().userId ? 'expired' : null;
+    return store.getState().ended ?? (settings.get().userId ? 'expired' : null);
   }
 
   if (settings.get().userId) store.setState({ stage: 'restoring' });
@@ -91,9 +90,10 @@ export function createActions(needs: AccountNeeds, syncing: Syncing): AccountAct
     deleteAccount: (password, withSamples) =>
       attemptAlone(async (pace) => {
         store.setState({ deletion: { step: 'checking' } });
+        const cloud = ownCloud();
         await accounts.confirmPassword(password);
-        await downloadRest(needs, ownCloud(), withSamples, pace);
-        await removeAccount(needs, pace);
+        await downloadRest(needs, cloud, withSamples, pace);
+        await removeAccount(needs, cloud.uid, pace);
       }),
   };
 }

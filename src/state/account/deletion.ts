@@ -20,15 +20,17 @@ export async function downloadRest(
 /** Deletes the account, or goes on with a deletion that any phone began. The records stay here. */
 export async function removeAccount(
   { backend: { accounts }, logbook, store }: AccountNeeds,
+  userId: string,
   pace: Pace,
 ): Promise<void> {
   for (let removed = 0, done = false; !done;) {
     await pace();
     store.setState({ deletion: { step: 'removing', done: removed } });
-    const share = await accounts.deleteSome();
+    const share = await accounts.deleteSome(userId);
     removed += share.removed;
     done = share.done;
   }
   await logbook.sync.forgetAccount(pace);
+  store.setState({ ended: 'deleted' });
   await accounts.signOut();
 }

@@ -27,9 +27,10 @@ export function createSyncing(needs: AccountNeeds): Syncing {
     await pace();
     store.setState({ syncing: true });
     const { outcome: previous, syncedAt: before } = store.getState();
+    // Asking costs a read, so it is left out while syncs keep going through.
     const knownOpen = typeof previous === 'object' && previous?.refused === 0;
     if (!knownOpen && (await backend.accounts.isClosed(cloud.uid))) {
-      await removeAccount(needs, pace);
+      await removeAccount(needs, cloud.uid, pace);
       return true;
     }
 

@@ -47,7 +47,8 @@ function launch() {
   return { ...services, encoder };
 }
 
-const press = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
+const press = async (name) =>
+  fireEventAsync.press(await screen.findByRole('button', { name }), { nativeEvent: {} });
 
 test('on React Native’s own components, a set is recorded and every screen opens', async () => {
   const { logbook, link, encoder, faults } = launch();

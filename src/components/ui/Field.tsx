@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Column, Row } from './Flex';
 import { Icon, type Glyph } from './Icon';
 import { Txt } from './Txt';
+import { useAnnouncement } from './useAnnouncement';
 import { CORNER, SPACE, TYPE, useColours } from '@/theme';
 
 export interface Labelling {
@@ -22,6 +23,7 @@ export function Labelled({
   grow,
   children,
 }: Labelling & { children: ReactNode }): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column grow={grow} style={styles.labelled}>
       <Txt type="caption" colour="muted" style={styles.note}>
@@ -75,6 +77,10 @@ function Input({
       <TextInput
         maxFontSizeMultiplier={1.8}
         placeholderTextColor={colours.muted}
+        // An iPhone's number pad has no return key, and gets a Done bar only when one is named.
+        enterKeyHint={input.multiline ? undefined : 'done'}
+        // iOS leaves a field that scrolls by itself under the keyboard.
+        scrollEnabled={false}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);
@@ -102,7 +108,12 @@ export function Field({ label, hint, error, grow, beside, ...input }: FieldProps
     <Labelled label={label} hint={hint} error={error} grow={grow}>
       <Row gap="s">
         <Column grow>
-          <Input aria-label={label} invalid={Boolean(error)} {...input} />
+          <Input
+            aria-label={label}
+            accessibilityHint={error ?? hint}
+            invalid={Boolean(error)}
+            {...input}
+          />
         </Column>
         {beside}
       </Row>

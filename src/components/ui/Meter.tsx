@@ -8,6 +8,7 @@ export function Meter({ label, share }: { label: string; share: number }): React
   const percent = Math.round(share * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

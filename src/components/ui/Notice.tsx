@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from './Flex';
 import { Icon, type Glyph } from './Icon';
 import { Txt } from './Txt';
+import { useAnnouncement } from './useAnnouncement';
 import { CORNER, SPACE, useColours } from '@/theme';
 
 interface NoticeProps {
@@ -19,6 +20,7 @@ interface NoticeProps {
 
 export function Notice({ title, message, problem, icon, children }: NoticeProps): ReactElement {
   const colours = useColours();
+  useAnnouncement(problem ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <Column
       role={problem ? 'alert' : 'status'}

@@ -6,6 +6,7 @@ import { Column, Row } from './Flex';
 import { SquareButton } from './SquareButton';
 import { Txt } from './Txt';
 import { goBack } from './goBack';
+import { useCramped } from './useCramped';
 import { PAGE_WIDTH, SPACE, useColours } from '@/theme';
 
 interface PageProps {
@@ -44,13 +45,14 @@ export function Page({
   children,
 }: PageProps): ReactElement {
   const colours = useColours();
+  const cramped = useCramped();
   return (
     <SafeAreaView
       edges={tab ? ['top', 'left', 'right'] : undefined}
       style={[styles.fill, { backgroundColor: colours.page }]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Row style={[COLUMN, styles.header]}>
+        <Row style={[COLUMN, styles.header, cramped && styles.away]}>
           {!tab && <SquareButton icon={ChevronLeft} label="Back" onPress={goBack} />}
           <Column grow>
             <Txt role="heading" type={tab ? 'title' : 'heading'} numberOfLines={tab ? 1 : 2}>
@@ -74,7 +76,7 @@ export function Page({
             {children}
           </ScrollView>
         )}
-        {footer && <View style={[COLUMN, styles.footer]}>{footer}</View>}
+        {footer && <View style={[COLUMN, styles.footer, cramped && styles.away]}>{footer}</View>}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -82,6 +84,7 @@ export function Page({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  away: { display: 'none' },
   header: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.l, paddingBottom: SPACE.m },
   content: { flexGrow: 1, gap: SPACE.l },
   footer: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.m, gap: SPACE.s },

@@ -1,8 +1,10 @@
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
-import { Column } from './Flex';
+import { Entrance, Scrim } from './Entrance';
 import { Txt } from './Txt';
+import { useAndroidBack } from './useAndroidBack';
+import { useAnnouncement } from './useAnnouncement';
 import { CORNER, SPACE, useColours } from '@/theme';
 
 interface Question {
@@ -40,7 +42,8 @@ export function Questions({ children }: { children: ReactNode }): ReactElement {
     });
   return (
     <AskContext value={ask}>
-      <View aria-hidden={open !== undefined} style={styles.app}>
+      {/* Were it collapsable, each question would move the native screens to a new parent. */}
+      <View collapsable={false} aria-hidden={open !== undefined} style={styles.app}>
         {children}
       </View>
       {open && <Dialog {...open} />}
@@ -56,25 +59,23 @@ function Dialog({
   danger,
   answer,
 }: OpenQuestion): ReactElement {
-  const { scrim, card } = useColours();
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      answer(false);
-      return true;
-    });
-    return () => back.remove();
-  }, [answer]);
+  const { card } = useColours();
+  const decline = (): void => answer(false);
+  useAndroidBack(decline);
+  useAnnouncement(`${title} ${message}`);
 
   return (
     <View
       role="alertdialog"
       aria-modal
       aria-label={title}
-      style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
+      accessibilityViewIsModal
+      onAccessibilityEscape={decline}
+      style={StyleSheet.absoluteFill}
     >
+      <Scrim />
       <ScrollView contentContainerStyle={styles.centre}>
-        <Column gap="s" style={[styles.dialog, { backgroundColor: card }]}>
+        <Entrance by="swell" style={[styles.dialog, { backgroundColor: card }]}>
           <Txt role="heading" type="subheading">
             {title}
           </Txt>
@@ -87,8 +88,8 @@ function Dialog({
             label={yes}
             onPress={() => answer(true)}
           />
-          <Button small kind="plain" label={no} onPress={() => answer(false)} />
-        </Column>
+          <Button small kind="plain" label={no} onPress={decline} />
+        </Entrance>
       </ScrollView>
     </View>
   );
@@ -97,6 +98,12 @@ function Dialog({
 const styles = StyleSheet.create({
   app: { flex: 1 },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.xl },
-  dialog: { width: '100%', maxWidth: 380, padding: SPACE.xl, borderRadius: CORNER.dialog },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    gap: SPACE.s,
+    padding: SPACE.xl,
+    borderRadius: CORNER.dialog,
+  },
   message: { marginBottom: SPACE.m },
 });

@@ -10,6 +10,8 @@ interface SegmentedProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** For one inside a row, where on a phone options that grow would take the whole width. */
+  snug?: boolean;
 }
 
 export function Segmented<Value>({
@@ -17,6 +19,7 @@ export function Segmented<Value>({
   options,
   value,
   onChange,
+  snug,
 }: SegmentedProps<Value>): ReactElement {
   const { track, fill } = useColours();
   return (
@@ -29,7 +32,7 @@ export function Segmented<Value>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.option, chosen && { backgroundColor: fill }]}
+            style={[styles.option, !snug && styles.growing, chosen && { backgroundColor: fill }]}
           >
             <Txt type="strong" colour={chosen ? 'onFill' : 'muted'} centred>
               {option.label}
@@ -43,8 +46,8 @@ export function Segmented<Value>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.xs, borderRadius: CORNER.field },
+  growing: { flexGrow: 1 },
   option: {
-    flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: SPACE.m,
     borderRadius: CORNER.control,

@@ -1,11 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Entrance, Scrim } from './Entrance';
 import { Column, Row } from './Flex';
+import { Overlay } from './Overlay';
 import { LIST_CONTENT } from './Page';
 import { SquareButton } from './SquareButton';
 import { Txt } from './Txt';
+import { useCramped } from './useCramped';
 import { CORNER, SPACE, useColours } from '@/theme';
 
 interface SheetProps {
@@ -17,36 +20,39 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/**
- * Rises over the screen while it is mounted. iOS presents one at a time, so a flow of several
- * steps changes one sheet's content, and closes it before it asks a question with `useAsk`.
- */
+/** Rises over the screen while it is mounted. Close it before asking a question with `useAsk`. */
 export function Sheet({ title, onClose, footer, list, children }: SheetProps): ReactElement {
-  const { scrim, sheet } = useColours();
+  const { sheet } = useColours();
   const { top, bottom } = useSafeAreaInsets();
+  const cramped = useCramped();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
+      <Scrim />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { backgroundColor: scrim, paddingTop: top + SPACE.xxl }]}
+        style={[styles.window, { paddingTop: top + (cramped ? 0 : SPACE.xxl) }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { backgroundColor: sheet, paddingBottom: bottom }]}>
-          <Row style={styles.header}>
-            <Column grow>
-              <Txt role="heading" type="subheading" numberOfLines={2}>
-                {title}
-              </Txt>
-            </Column>
-            <SquareButton icon={X} label="Close" onPress={onClose} />
-          </Row>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Entrance
+          by="rise"
+          style={[styles.sheet, { backgroundColor: sheet, paddingBottom: bottom }]}
+        >
+          {!cramped && (
+            <Row style={styles.header}>
+              <Column grow>
+                <Txt role="heading" type="subheading" numberOfLines={2}>
+                  {title}
+                </Txt>
+              </Column>
+              <SquareButton icon={X} label="Close" onPress={onClose} />
+            </Row>
+          )}
           {list ? (
             children
           ) : (
@@ -54,19 +60,19 @@ export function Sheet({ title, onClose, footer, list, children }: SheetProps): R
               {children}
             </ScrollView>
           )}
-          {footer && (
+          {footer && !cramped && (
             <Column gap="s" style={styles.footer}>
               {footer}
             </Column>
           )}
-        </View>
+        </Entrance>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  window: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   sheet: {
     width: '100%',
     maxWidth: 560,

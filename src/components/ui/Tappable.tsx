@@ -1,5 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
+  Animated,
+  Easing,
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -7,29 +10,63 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { TAP_TARGET } from '@/theme';
+import { useTapShield } from './TapShield';
+import { MOTION_MS, TAP_TARGET } from '@/theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
+// React Native's own Animated does no native work until the first press, which suits long lists.
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
 /** The base of every control: a thumb-sized target that shows when it is pressed. */
 export function Tappable({
   style,
   disabled,
   role = 'button',
+  onPress,
+  onPressIn,
+  onPressOut,
   ...pressable
 }: TappableProps): ReactElement {
   const still = useReducedMotion();
+  const noteTap = useTapShield();
+  const [scale] = useState(() => new Animated.Value(1));
+  const [dimmed, setDimmed] = useState(false);
+
+  function show(pressed: boolean): void {
+    if (still) return setDimmed(pressed);
+    Animated.timing(scale, {
+      toValue: pressed ? 0.97 : 1,
+      duration: MOTION_MS.quick,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  }
+
   return (
-    <Pressable
+    <AnimatedPressable
       role={role}
       disabled={disabled}
-      style={({ pressed }) => [
+      onPress={(event) => {
+        noteTap?.(event);
+        onPress?.(event);
+      }}
+      onPressIn={(event) => {
+        show(true);
+        onPressIn?.(event);
+      }}
+      onPressOut={(event) => {
+        show(false);
+        onPressOut?.(event);
+      }}
+      style={[
         styles.target,
         style,
-        pressed && (still ? styles.dimmed : styles.shrunk),
+        { transform: [{ scale }] },
+        dimmed && styles.dimmed,
         disabled && styles.disabled,
       ]}
       {...pressable}
@@ -39,7 +76,6 @@ export function Tappable({
 
 const styles = StyleSheet.create({
   target: { minHeight: TAP_TARGET, minWidth: TAP_TARGET },
-  shrunk: { transform: [{ scale: 0.97 }] },
   dimmed: { opacity: 0.75 },
   disabled: { opacity: 0.45 },
 });

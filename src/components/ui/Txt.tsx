@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { createContext, use, type ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { TYPE, useColours, type ColourRole, type TypeRole } from '@/theme';
 
 export interface TxtProps extends TextProps {
@@ -13,6 +13,12 @@ export interface TxtProps extends TextProps {
 /** The system's large text may grow any size up to this; bigger type is large enough already. */
 const LARGEST_SCALED = 32;
 
+/**
+ * Android gives a line the height of its last span, so a small unit would crop the figure before
+ * it. Text inside text therefore inherits its line height, and how far that grows.
+ */
+const InsideText = createContext(false);
+
 export function Txt({
   type = 'body',
   colour = 'text',
@@ -22,18 +28,24 @@ export function Txt({
   ...text
 }: TxtProps): ReactElement {
   const colours = useColours();
+  const nested = use(InsideText);
+  const { lineHeight, ...face }: TextStyle = TYPE[type];
+  const mostGrowth = Math.min(2, Math.max(1, LARGEST_SCALED / TYPE[type].fontSize));
   return (
-    <Text
-      maxFontSizeMultiplier={Math.min(2, Math.max(1, LARGEST_SCALED / TYPE[type].fontSize))}
-      style={[
-        TYPE[type],
-        { color: colours[colour] },
-        centred && styles.centred,
-        digits && styles.digits,
-        style,
-      ]}
-      {...text}
-    />
+    <InsideText value>
+      <Text
+        maxFontSizeMultiplier={nested ? undefined : mostGrowth}
+        style={[
+          face,
+          !nested && { lineHeight },
+          { color: colours[colour] },
+          centred && styles.centred,
+          digits && styles.digits,
+          style,
+        ]}
+        {...text}
+      />
+    </InsideText>
   );
 }
 

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-root-toast';
 import { CORNER, SPACE, TRAINING_COLOURS, TYPE } from '@/theme';
 
@@ -6,6 +7,7 @@ const ABOVE_BOTTOM = -170;
 
 /** A short message that needs no answer. */
 export function showToast(message: string): void {
+  AccessibilityInfo.announceForAccessibility(message);
   Toast.show(message, {
     duration: Toast.durations.LONG,
     position: ABOVE_BOTTOM,

@@ -1,12 +1,11 @@
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RootSiblingParent } from 'react-native-root-siblings';
-import { Questions } from '@/components/ui';
-import { TapShield } from '@/components/ui/TapShield';
+import { Questions, TapShield } from '@/components/ui';
 import { FONTS, useColours } from '@/theme';
 
 export function AppShell(): ReactElement | null {
@@ -18,15 +17,16 @@ export function AppShell(): ReactElement | null {
   }, [ready]);
   if (!ready) return null;
 
+  const behindScreens = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } };
   return (
     <GestureHandlerRootView>
       <RootSiblingParent>
         <TapShield>
           <Questions>
             <StatusBar style="auto" />
-            <Stack
-              screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
-            />
+            <ThemeProvider value={behindScreens}>
+              <Stack screenOptions={{ headerShown: false }} />
+            </ThemeProvider>
           </Questions>
         </TapShield>
       </RootSiblingParent>

@@ -19,7 +19,7 @@ test('review: a corrected load and body mass change the power, and survive a rel
     exercises: [{ name: 'Squat', includeBodyMass: true }],
     sessions: [{ ...WHO, sets: [{ loadKg: 20, mpvs: [1] }] }],
   });
-  await expect(figure(page, 'Peak power')).toContainText('1864 W');
+  await expect(figure(setCard(page, 1), 'Peak power')).toContainText('1864 W');
 
   await correctSet(page, 1, 'Change load or body mass');
   await field(page, 'Load').fill('600');
@@ -32,7 +32,7 @@ test('review: a corrected load and body mass change the power, and survive a rel
 
   await launch(page, `/session/${sessions[0]!.id}`);
   await expect(setCard(page, 1)).toContainText('Set 1 · 122.5 kg1 rep · 200 kg with body mass');
-  await expect(figure(page, 'Peak power')).toContainText('3728 W');
+  await expect(figure(setCard(page, 1), 'Peak power')).toContainText('3728 W');
 
   await page.evaluate(() => window.tautline.services.logbook.settings.update({ massUnit: 'lb' }));
   await correctSet(page, 1, 'Change load or body mass');
@@ -113,5 +113,5 @@ test('review: a moved set takes its repetitions, and a missing body mass is aske
   await sessionCards(page).filter({ hasText: 'Test Newcomer' }).click();
   await expect(setCard(page, 1)).toContainText('Set 1 · 40 kg3 reps · 100 kg with body mass');
   await expect(repRows(page)).toContainText(['1.00', '0.90', '0.85']);
-  await expect(figure(page, 'Peak power')).toContainText('1864 W');
+  await expect(figure(setCard(page, 1), 'Peak power')).toContainText('1864 W');
 });

@@ -33,7 +33,7 @@ const stored = (page) =>
   });
 
 test('squad: four athletes do three sets each, with one tap between lifters', async ({ page }) => {
-  await openSetup(page, SQUAD);
+  const { athletes } = await openSetup(page, SQUAD);
   await changeSettings(page, { autoEndSet: true });
   await startRotation(page, NAMES);
 
@@ -64,6 +64,17 @@ test('squad: four athletes do three sets each, with one tap between lifters', as
   await button(page, 'Next exercise').click();
   await expect(button(page, 'Athlete: 4 athletes, taking turns')).toBeVisible();
   await expect(button(page, 'Exercise: Choose an exercise')).toBeVisible();
+
+  await field(page, 'Load for Sample A').fill('30');
+  await button(page, 'Use 30 kg for 3 more').click();
+  await page.evaluate(
+    (id) => window.tautline.services.logbook.athletes.remove(id),
+    athletes['Sample B'],
+  );
+  await expect(button(page, 'Athlete: 3 athletes, taking turns')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Load for Sample D')).toHaveValue('30');
 });
 
 test('squad: turns are skipped and reordered, a latecomer joins, and an uncalled lift is claimed', async ({
@@ -113,7 +124,16 @@ test('squad: hands free, a set ends by itself, plates start nothing, and a lift 
 
   await lift(page, pause(10), stroke(0.14, 0.5), stroke(-0.14, 0.5));
   await expect(page.getByRole('heading', { name: 'Rest' })).toBeVisible();
+  await field(page, 'Next load').fill('5');
+  await field(page, 'Next load').fill('');
+  await button(page, 'Add an athlete').click();
+  await button(page, 'New athlete').click();
+  await field(page, 'Name').fill('Sample B');
   await liftAt(page, [0.85]);
+  await expect(field(page, 'Name')).toHaveValue('Sample B');
+  await button(page, 'Add').click();
+  await button(page, 'Done').click();
+  await expect(button(page, '50 kg, change the load')).toBeVisible();
   await expect(text(page, 'Set 2 · Squat')).toBeVisible();
   await expect(live(page, 'Reps')).toHaveText('1');
   expect(await page.evaluate(() => window.tautline.cues.spoken)).toEqual(['0.90', '0.88', '0.85']);

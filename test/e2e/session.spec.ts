@@ -11,7 +11,7 @@ import {
   text,
 } from './support/app';
 import { expectLinkUp, lift, liftAt } from './support/encoder';
-import { finishSession, live, openSetup, startSet } from './support/training';
+import { live, openSetup, startSet } from './support/training';
 
 test('frames that close no repetition cause no React render and no storage write', async ({
   page,
@@ -65,7 +65,12 @@ test('a session killed mid-set is resumed with nothing lost, and setup remembers
   expect(await cuesPlayed(page)).toEqual(['single', 'target']);
   expect(await page.evaluate(() => window.tautline.phoneRequests.awakeHolds)).toBe(1);
 
-  await finishSession(page);
+  await button(page, 'End set').click();
+  await button(page, 'Back').click();
+  await button(page, 'Resume').click();
+  await button(page, /^Set 1 done/).click();
+  await button(page, 'Finish').click();
+  await expect(button(page, /^Delete session/)).toBeEnabled();
   await launch(page, page.url());
   await expect(page.getByTestId('set 1')).toContainText('62.5 kg');
   await expect(page.getByTestId('set 1')).toContainText('3 reps');

@@ -36,10 +36,11 @@ export function CurveReadout({ pair, signal, cursor }: CurveReadoutProps): React
             digits
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.25}
           >
             {formatReading(value, of)}
           </Txt>
-          <Txt type="caption" colour="muted" numberOfLines={1}>
+          <Txt type="caption" colour="muted" numberOfLines={1} maxFontSizeMultiplier={1.25}>
             {of.label}
           </Txt>
         </Column>

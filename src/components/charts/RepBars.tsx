@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bar, CartesianChart } from 'victory-native';
 import { ChartFrame } from './ChartFrame';
+import { isLabelled } from './barLabels';
 import { textWidth } from './useChartLook';
 import { formatVelocity } from '@/domain/format';
 import type { Zone } from '@/domain/records';
@@ -16,11 +17,9 @@ interface RepBarsProps {
   zone: Zone | null;
 }
 
-/** A narrower slot could not hold a bar's value. Older bars then leave at the left. */
-const NARROWEST_SLOT = 29;
 const FEWEST_SLOTS = 6;
 const LABEL_GAP = 6;
-const LABEL_SIZES = { min: 12, max: 24, perSlot: 0.32 };
+const LABEL_SIZES = { min: 12, max: 24, perSlot: 0.31 };
 
 function summaryOf({ bars, limitMs, zone }: RepBarsProps): string {
   const values = bars.map(
@@ -37,12 +36,12 @@ function summaryOf({ bars, limitMs, zone }: RepBarsProps): string {
 
 /** A bar for each repetition of a set, over the zone and the limit line. Fills its parent. */
 export function RepBars(props: RepBarsProps): ReactElement {
-  const { limitMs, zone } = props;
+  const { bars, limitMs, zone } = props;
   const colours = useColours();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const bars = props.bars.slice(-Math.max(FEWEST_SLOTS, Math.floor(width / NARROWEST_SLOT)));
   const slots = Math.max(FEWEST_SLOTS, bars.length);
   const slotWidth = width / slots;
+  const corner = Math.min(8, slotWidth / 4);
   const labelSize = Math.min(
     LABEL_SIZES.max,
     Math.max(LABEL_SIZES.min, Math.round(slotWidth * LABEL_SIZES.perSlot)),
@@ -92,27 +91,27 @@ export function RepBars(props: RepBarsProps): ReactElement {
                   <DashPathEffect intervals={[5, 4]} />
                 </Line>
               )}
-              {points.share.map((point, slot) => {
-                const bar = bars[slot];
-                if (!bar) return null;
-                const label = formatVelocity(bar.velocityMs);
-                const place = {
-                  font,
-                  text: label,
-                  x: point.x - textWidth(label, font) / 2,
-                  y: yScale(bar.velocityMs / topMs) - LABEL_GAP,
-                };
+              {bars.map(({ id, level }, slot) => (
+                <Bar
+                  key={id}
+                  points={points.share.slice(slot, slot + 1)}
+                  chartBounds={chartBounds}
+                  barWidth={slotWidth * 0.7}
+                  roundedCorners={{ topLeft: corner, topRight: corner }}
+                  color={colours[level ?? 'track']}
+                />
+              ))}
+              {bars.map(({ id, level, velocityMs }, slot) => {
+                if (!isLabelled(slot, bars.length, slotWidth)) return null;
+                const text = formatVelocity(velocityMs);
+                const span = textWidth(text, font);
+                const centred = (slot + 0.5) * slotWidth - span / 2;
+                const x = Math.max(0, Math.min(width - span, centred));
+                const place = { font, text, x, y: yScale(velocityMs / topMs) - LABEL_GAP };
                 return (
-                  <Group key={bar.id}>
-                    <Bar
-                      points={[point]}
-                      chartBounds={chartBounds}
-                      barWidth={slotWidth * 0.7}
-                      roundedCorners={{ topLeft: 8, topRight: 8 }}
-                      color={colours[bar.level ?? 'track']}
-                    />
-                    <Text {...place} color={colours.page} style="stroke" strokeWidth={6} />
-                    <Text {...place} color={bar.level ? colours.text : colours.muted} />
+                  <Group key={id}>
+                    <Text {...place} color={colours.page} style="stroke" strokeWidth={5} />
+                    <Text {...place} color={level ? colours.text : colours.muted} />
                   </Group>
                 );
               })}

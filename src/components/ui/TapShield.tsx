@@ -28,10 +28,13 @@ interface Shield {
 
 const ShieldContext = createContext<Shield | null>(null);
 
-/** Returns what a control calls when it is pressed. The shield rises as the control goes. */
-export function useTapShield(): Shield['noteTap'] | undefined {
+/**
+ * Returns what a control calls when it is pressed. The shield rises when the caller goes, or when
+ * its `meaning` changes.
+ */
+export function useTapShield(meaning?: string): Shield['noteTap'] | undefined {
   const shield = use(ShieldContext);
-  useLayoutEffect(() => shield?.raise, [shield]);
+  useLayoutEffect(() => shield?.raise, [shield, meaning]);
   return shield?.noteTap;
 }
 
@@ -61,7 +64,7 @@ export function TapShield({ children }: { children: ReactNode }): ReactElement {
   return (
     <ShieldContext value={shield}>
       {children}
-      <ScreenInFront key={usePathname()} />
+      <ScreenInFront />
       {covered && (
         <View
           style={[styles.cover, { left: covered.left, top: covered.top }]}
@@ -72,9 +75,9 @@ export function TapShield({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** A covered screen keeps its controls, so this goes in their place. */
+/** A covered screen keeps its controls, so a change of screen has to raise the shield itself. */
 function ScreenInFront(): null {
-  useTapShield();
+  useTapShield(usePathname());
   return null;
 }
 

@@ -43,6 +43,11 @@ test('there is no stop tone while the movement or the best might be a stray', ()
   expect(call([rep(1, { userChoice: 'keep' }), rep(0.5)], {}, [false, true]).cue).toBe('long');
 });
 
+test('a doubtful best does not silence a loss among the certain repetitions', () => {
+  expect(call([rep(1.2), rep(1), rep(0.74)], {}, [false, true, true]).cue).toBe('long');
+  expect(call([rep(1.2), rep(1), rep(0.9)], {}, [false, true, true]).cue).toBe('single');
+});
+
 test('a stray gets the plain beep, is not spoken, and is never the best', () => {
   const stray = { strayReason: 'short' };
   expect(call([rep(1), rep(0.3, stray)], { targetReps: 1 })).toEqual({

@@ -28,7 +28,7 @@ export function isUnderZone(velocityMs: number, zone: Plan['zone']): boolean {
 
 /**
  * The call for a set's newest movement. `settled` says of each movement whether it is clear that
- * it is, or is not, a stray: until it and the best are, only the plain beep sounds.
+ * it is, or is not, a stray: only those that are can cause a warning or the stop tone.
  */
 export function callFor(
   movements: readonly Lifted[],
@@ -47,10 +47,10 @@ export function callFor(
 
   const velocityMs = newest.rep[HEADLINES[targets.headline].ofRep];
   const call = { reachedTarget: newest.number === targets.targetReps, velocityMs };
-  const best = counted.filter(({ lossPct }) => lossPct === 0).at(-1);
-  if (!newest.rep.certain || !best?.rep.certain) return { ...call, cue: 'single' };
+  const sure = countReps(reps.filter(({ certain }) => certain)).at(-1);
+  if (sure?.rep !== newest.rep) return { ...call, cue: 'single' };
 
-  const level = lossLevel(newest.lossPct, targets.lossLimitPct);
+  const level = lossLevel(sure.lossPct, targets.lossLimitPct);
   if (level === 'limit') return { ...call, cue: 'long' };
   if (level === 'near') return { ...call, cue: 'double' };
   return { ...call, cue: isUnderZone(velocityMs, targets.zone) ? 'low' : 'single' };

@@ -20,7 +20,7 @@ export function DeviceAction({ scan, hasIds }: { scan: ScanState; hasIds: boolea
   if (phase === 'connected') {
     return (
       <Row>
-        <Button grow kind="plain" label="Disconnect" onPress={link.disconnect} />
+        <Button kind="plain" label="Disconnect" onPress={link.disconnect} />
         <Button grow label="Done" onPress={goBack} />
       </Row>
     );

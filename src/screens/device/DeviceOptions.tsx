@@ -35,7 +35,7 @@ export function DeviceOptions({ choosing }: { choosing: boolean }): ReactElement
 
   return (
     <>
-      <RowGroup label="Set-up">
+      <RowGroup label="Setup">
         <SwitchRow
           icon={ArrowDownUp}
           title="Mounted overhead"

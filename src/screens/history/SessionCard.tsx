@@ -3,6 +3,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, IconChip, Initials, Panel, Row, Tag, Txt } from '@/components/ui';
+import { useNarrow } from '@/components/ui/useNarrow';
 import { countOf, formatDay, formatTimeOfDay, formatVelocity } from '@/domain/format';
 import type { SessionWithSets } from '@/domain/records';
 import { totalsOf, type SessionTotals } from '@/domain/sessionTotals';
@@ -29,6 +30,7 @@ export function SessionCard({ entry: { session, sets }, lead }: SessionCardProps
   const { athleteName, exerciseName, headline } = useLogbook((logbook) =>
     headingOf(logbook, session),
   );
+  const narrow = useNarrow();
   const totals = totalsOf(sets, headline);
   const facts = [
     countOf(sets.length, 'set'),
@@ -40,11 +42,8 @@ export function SessionCard({ entry: { session, sets }, lead }: SessionCardProps
   return (
     <Panel testID="session" onPress={() => router.navigate(`/session/${session.id}`)}>
       <Row>
-        {lead === 'athlete' ? (
-          <Initials name={athleteName} />
-        ) : (
-          <IconChip icon={Dumbbell} size={TAP_TARGET} />
-        )}
+        {!narrow && lead === 'athlete' && <Initials name={athleteName} />}
+        {!narrow && lead === 'day' && <IconChip icon={Dumbbell} size={TAP_TARGET} />}
         <Column grow>
           <Txt type="cardTitle" numberOfLines={2}>
             {lead === 'athlete' ? athleteName : formatDay(session.startedAt)}

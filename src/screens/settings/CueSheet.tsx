@@ -26,7 +26,7 @@ const MEANINGS: Record<string, CueMeaning[]> = {
       ink: 'near',
     },
     { cue: 'long', title: 'Loss limit reached', detail: 'A long tone: rack the bar', ink: 'limit' },
-    { cue: 'low', title: 'Under the target zone', detail: 'Two falling notes', ink: 'accent' },
+    { cue: 'low', title: 'Under the velocity zone', detail: 'Two falling notes', ink: 'accent' },
     { cue: 'target', title: 'Target reps done', detail: 'Three rising notes', ink: 'accent' },
   ],
   'During rest': [

@@ -1,16 +1,22 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { AthleteSheet } from '../roster/AthleteSheet';
 import { LoadField } from '../training/LoadField';
 import type { SetupControl } from './useSetupForm';
-import { PickerField } from '@/components/ui';
+import { Button, PickerField } from '@/components/ui';
+import { loadField } from '@/domain/fields';
 import { countOf } from '@/domain/format';
 import { useLogbook } from '@/state/useLogbook';
+import { useSettings } from '@/state/useSettings';
 
-function useLifters(control: SetupControl): { id: string; name: string }[] {
+function useLifters(control: SetupControl): { id: string; name: string; load: string }[] {
   const lifters = useWatch({ control, name: 'lifters' });
   return useLogbook((logbook) =>
-    lifters.map(({ athleteId: id }) => ({ id, name: logbook.athletes.get(id)?.name ?? '' })),
+    lifters.map(({ athleteId: id, load }) => ({
+      id,
+      load,
+      name: logbook.athletes.get(id)?.name ?? '',
+    })),
   );
 }
 
@@ -50,23 +56,39 @@ export function LifterPicker({ control, onChoose }: LifterPickerProps): ReactEle
   );
 }
 
-export function LifterLoads({ control }: { control: SetupControl }): ReactElement[] {
+interface LifterLoadsProps {
+  control: SetupControl;
+  onFill: (load: string) => void;
+}
+
+export function LifterLoads({ control, onFill }: LifterLoadsProps): ReactElement[] {
   const lifters = useLifters(control);
-  return lifters.map(({ id, name }, place) => (
-    <Controller
-      key={`${place} ${id}`}
-      control={control}
-      name={`lifters.${place}.load`}
-      render={({ field: { ref, value, onChange, onBlur }, fieldState }) => (
-        <LoadField
-          ref={ref}
-          label={lifters.length > 1 ? `Load for ${name}` : 'Load'}
-          value={value}
-          error={fieldState.error?.message}
-          onChangeText={onChange}
-          onBlur={onBlur}
+  const { massUnit } = useSettings();
+  const withoutLoad = lifters.filter(({ load }) => !load).length;
+  return lifters.map(({ id, name, load }, place) => (
+    <Fragment key={`${place} ${id}`}>
+      <Controller
+        control={control}
+        name={`lifters.${place}.load`}
+        render={({ field: { ref, value, onChange, onBlur }, fieldState }) => (
+          <LoadField
+            ref={ref}
+            label={lifters.length > 1 ? `Load for ${name}` : 'Load'}
+            value={value}
+            error={fieldState.error?.message}
+            onChangeText={onChange}
+            onBlur={onBlur}
+          />
+        )}
+      />
+      {place === 0 && withoutLoad > 1 && loadField(massUnit).safeParse(load).success && (
+        <Button
+          small
+          kind="soft"
+          label={`Use ${load} ${massUnit} for ${withoutLoad} more`}
+          onPress={() => onFill(load)}
         />
       )}
-    />
+    </Fragment>
   ));
 }

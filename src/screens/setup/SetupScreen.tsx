@@ -24,7 +24,7 @@ interface SetupScreenProps {
 
 export function SetupScreen({ athleteIds, nextExercise }: SetupScreenProps): ReactElement {
   const { training } = useServices();
-  const { control, handleSubmit, chooseAthletes, chooseExercise } = useSetupForm(
+  const { control, handleSubmit, chooseAthletes, chooseExercise, fillLoads } = useSetupForm(
     athleteIds,
     nextExercise,
   );
@@ -61,7 +61,7 @@ export function SetupScreen({ athleteIds, nextExercise }: SetupScreenProps): Rea
       <Panel>
         <LifterPicker control={control} onChoose={chooseAthletes} />
         <ExercisePicker control={control} onChoose={chooseExercise} />
-        <LifterLoads control={control} />
+        <LifterLoads control={control} onFill={fillLoads} />
       </Panel>
       <PlanFields control={control} />
       {bodyMass.sheet}

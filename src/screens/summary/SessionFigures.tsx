@@ -63,7 +63,7 @@ export function SessionFigures({
             value: String(fromKg(totals.heaviestKg, massUnit, 1)),
             unit: massUnit,
           },
-          { icon: Zap, label: 'Highest power', value: totals.peakPowerW.toFixed(0), unit: 'W' },
+          { icon: Zap, label: 'Peak power', value: totals.peakPowerW.toFixed(0), unit: 'W' },
         ]}
       />
     </>

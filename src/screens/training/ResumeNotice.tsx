@@ -34,7 +34,7 @@ function OpenWorkout({ workout }: { workout: Workout }): ReactElement {
     <Notice
       icon={Dumbbell}
       title="A session is still open"
-      message={`${exerciseName} with ${who}. Every repetition is saved.`}
+      message={`${exerciseName} · ${who}\nEvery repetition is saved.`}
     >
       {workout.unclaimedSetIds.length === 0 && <FinishButton />}
       <Button small grow label="Resume" onPress={resume} />

@@ -3,6 +3,7 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Row, showToast } from '@/components/ui';
+import { useTapShield } from '@/components/ui/TapShield';
 import type { Plan } from '@/domain/training/workout';
 import { useLinkUp } from '@/state/link/useLinkUp';
 import { useServices } from '@/state/services';
@@ -20,6 +21,7 @@ export function LiveButtons({ mode, newestId, scale }: LiveButtonsProps): ReactE
   const { training } = useServices();
   const capturing = useTraining((state) => state.capturing);
   const linkUp = useLinkUp();
+  useTapShield(`${capturing} ${newestId}`);
   const lab = mode === 'lab';
   const size = { minHeight: Math.max(50, 64 * scale) };
 

@@ -1,6 +1,7 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TrainingNotices } from '../TrainingNotices';
+import { WhoseSet } from '../WhoseSet';
 import { LifterCapsule } from './LifterCapsule';
 import { LiveButtons } from './LiveButtons';
 import { LiveFigure } from './LiveFigure';
@@ -29,7 +30,8 @@ export function LiveSet({ workout }: { workout: Workout }): ReactElement {
   const { plan } = workout;
   const [lifter] = turns;
   const view = liveViewOf(live, { ...plan, headline });
-  const unclaimed = workout.unclaimedSetIds.some((id) => id === workout.set?.id);
+  // An earlier set is asked about at rest, so that the question never covers someone else's lift.
+  const unclaimedId = workout.unclaimedSetIds.find((id) => id === workout.set?.id);
   const sideways = width > height;
   const room = Math.min(
     width / PHONE.shortSide,
@@ -46,10 +48,10 @@ export function LiveSet({ workout }: { workout: Workout }): ReactElement {
         <LifterCapsule
           turn={lifter}
           exerciseName={exerciseName}
-          unclaimed={unclaimed}
+          unclaimed={Boolean(unclaimedId)}
           scale={scale}
         />
-        <TrainingNotices workout={workout} turns={turns} />
+        <TrainingNotices inSet />
         <View style={[styles.body, sideways && styles.sideways]}>
           <Column gap="s" style={sideways ? styles.half : styles.figures}>
             <SetTally
@@ -64,7 +66,7 @@ export function LiveSet({ workout }: { workout: Workout }): ReactElement {
               mode={plan.mode}
               scale={scale}
             />
-            {!unclaimed && (
+            {!unclaimedId && (
               <View style={styles.record}>
                 <NewRecordTag
                   athleteId={lifter.athleteId}
@@ -75,6 +77,7 @@ export function LiveSet({ workout }: { workout: Workout }): ReactElement {
             )}
           </Column>
           <Column gap="s" style={sideways ? styles.half : styles.bars}>
+            {unclaimedId && <WhoseSet setId={unclaimedId} turns={turns} />}
             <SetSoFar live={behind} plan={plan} headline={headline} />
           </Column>
         </View>

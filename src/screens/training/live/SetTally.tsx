@@ -56,6 +56,7 @@ function Count({ label, testID = label, value, outOf, colour, scale }: CountProp
         colour="muted"
         centred
         numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
         style={scale > 1 && sized(12 * scale)}
       >
         {label}

@@ -5,6 +5,7 @@ import { useRef, type ReactElement } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { LoadField } from '../LoadField';
 import { TrainingNotices } from '../TrainingNotices';
+import { WhoseSet } from '../WhoseSet';
 import { useLoadText } from '../useLoadText';
 import { LastSet } from './LastSet';
 import { NextUp } from './NextUp';
@@ -29,18 +30,43 @@ export function Rest({ workout, onAddAthlete, onFinish }: RestProps): ReactEleme
   const { width, height } = useWindowDimensions();
   const content = useRef<ScrollView>(null);
   const { plan } = workout;
+  const [unclaimedId] = workout.unclaimedSetIds;
   const [next, ...waiting] = turns;
   const rotation = waiting.length > 0;
   const setLoad = (loadKg: number): void => training.setLoad(next.athleteId, loadKg);
   const load = useLoadText(next.athleteId, next.loadKg, setLoad);
   const handsFree = !rotation && plan.mode === 'auto';
   const sideways = width > height;
+  const ringSize = Math.max(
+    160,
+    sideways ? Math.min(width * 0.4, height - 190) : Math.min(width * 0.65, (height - 400) * 0.56),
+  );
 
   const finish = (): void => {
-    if (workout.unclaimedSetIds.length === 0) return onFinish();
+    if (!unclaimedId) return onFinish();
     content.current?.scrollTo({ y: 0 });
     showToast('First say whose repetitions those were.');
   };
+
+  const nextLoad = (
+    <>
+      <LoadField
+        label="Next load"
+        hint={handsFree ? 'Just lift, and the next set starts by itself.' : undefined}
+        {...load.field}
+      />
+      {next.session && next.sets.length > 0 && (
+        <RestAdvice
+          athleteId={next.athleteId}
+          exerciseId={plan.exerciseId}
+          sessionId={next.session.id}
+          zone={plan.zone}
+          loadKg={next.loadKg}
+          onUseLoad={setLoad}
+        />
+      )}
+    </>
+  );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -61,33 +87,20 @@ export function Rest({ workout, onAddAthlete, onFinish }: RestProps): ReactEleme
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <TrainingNotices workout={workout} turns={turns} />
+        <TrainingNotices />
+        {unclaimedId && <WhoseSet key={unclaimedId} setId={unclaimedId} turns={turns} />}
         <Column gap="l" style={sideways && styles.sideways}>
           <Column gap="l" grow={sideways}>
             {rotation ? (
               <NextUp turn={next} restSec={plan.restSec} />
             ) : (
-              <RestRing restingSince={next.restingSince} restSec={plan.restSec} />
+              <RestRing size={ringSize} restingSince={next.restingSince} restSec={plan.restSec} />
             )}
-            <LastSet turns={turns} headline={headline} lossLimitPct={plan.lossLimitPct} />
+            {rotation && nextLoad}
           </Column>
           <Column gap="l" grow={sideways}>
-            <LoadField
-              label="Next load"
-              hint={handsFree ? 'Just lift, and the next set starts by itself.' : undefined}
-              {...load.field}
-            />
-            {next.session && next.sets.length > 0 && (
-              <RestAdvice
-                athleteId={next.athleteId}
-                exerciseId={plan.exerciseId}
-                sessionId={next.session.id}
-                zone={plan.zone}
-                loadKg={next.loadKg}
-                onUseLoad={setLoad}
-              />
-            )}
-            {rotation && <Queue waiting={waiting} />}
+            <LastSet turns={turns} headline={headline} lossLimitPct={plan.lossLimitPct} />
+            {rotation ? <Queue waiting={waiting} /> : nextLoad}
           </Column>
         </Column>
       </ScrollView>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CountdownCircleTimer, type ColorFormat } from 'react-native-countdown-circle-timer';
 import { sized } from '../sized';
 import { Txt } from '@/components/ui';
@@ -12,16 +12,14 @@ interface RestRingProps {
   /** Null for someone who has yet to lift. */
   restingSince: number | null;
   restSec: number;
-  small?: boolean;
+  size: number;
 }
 
 /** Counts the rest down, and then up. */
-export function RestRing({ restingSince, restSec, small }: RestRingProps): ReactElement {
+export function RestRing({ restingSince, restSec, size }: RestRingProps): ReactElement {
   const { accent, track } = useColours();
-  const { height } = useWindowDimensions();
   const now = useNow(100);
   const left = restingSince === null ? 0 : restSec - secondsRested(restingSince, now);
-  const size = Math.round(small ? Math.max(116, height * 0.16) : Math.max(160, height * 0.28));
   const clock = `${left < 0 ? '+' : ''}${formatSeconds(Math.abs(left))}`;
 
   return (
@@ -48,6 +46,7 @@ export function RestRing({ restingSince, restSec, small }: RestRingProps): React
           type={restingSince === null ? 'subheading' : 'caption'}
           colour={left > 0 ? 'muted' : 'accent'}
           maxFontSizeMultiplier={1.2}
+          style={size > 200 && sized(size / 15)}
         >
           {left > 0 ? `of ${formatSeconds(restSec)}` : 'Ready'}
         </Txt>

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { PHASES } from './linkWords';
-import { Column, IconChip, Panel, Row, Txt } from '@/components/ui';
+import { Column, IconChip, Panel, Row, Txt, useAnnouncement } from '@/components/ui';
 import type { Device } from '@/domain/encoder';
 import { isSeeking, type LinkPhase } from '@/state/link/linkState';
 import { useColours } from '@/theme';
 
 export function DeviceCard({ device, phase }: { device: Device; phase: LinkPhase }): ReactElement {
   const { accent } = useColours();
+  useAnnouncement(PHASES[phase].name);
   const ink = phase === 'connected' ? 'accent' : 'muted';
   return (
     <Panel>

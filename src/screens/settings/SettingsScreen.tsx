@@ -62,6 +62,7 @@ export function SettingsScreen(): ReactElement {
           title="Units"
           trailing={
             <Segmented
+              snug
               label="Units"
               options={UNITS}
               value={massUnit}

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { Redirect, Stack, useIsFocused } from 'expo-router';
+import { Redirect, router, Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,11 +8,14 @@ import { finishWorkout } from './finishWorkout';
 import { LiveSet } from './live/LiveSet';
 import { Rest } from './rest/Rest';
 import { useLatecomers } from './rest/useLatecomers';
-import { goBack } from '@/components/ui';
+import { goBack, showToast, useAndroidBack } from '@/components/ui';
 import type { Workout } from '@/domain/training/workout';
 import { useServices } from '@/state/services';
 import { useTraining } from '@/state/training/useTraining';
 import { FixedColours, TRAINING_BACKDROP, TRAINING_COLOURS } from '@/theme';
+
+const leaveOpen = (): void => router.dismissTo('/');
+const refuseToLeave = (): void => showToast('End the set first.');
 
 /** The workout in progress: Live set or Rest, on a dark screen that stays awake. */
 export function TrainingScreen(): ReactElement {
@@ -22,6 +25,8 @@ export function TrainingScreen(): ReactElement {
   const inFront = useIsFocused();
   const [leaving, setLeaving] = useState(false);
   useEffect(() => phone.stayAwake(), [phone]);
+  const onBack = workout?.set ? refuseToLeave : leaveOpen;
+  useAndroidBack(inFront ? onBack : undefined);
 
   const finish = (): void => {
     setLeaving(true);
@@ -57,7 +62,12 @@ function SetOrRest({
       {workout.set ? (
         <LiveSet workout={workout} />
       ) : (
-        <Rest workout={workout} onAddAthlete={latecomers.pick} onFinish={onFinish} />
+        <Rest
+          workout={workout}
+          onBack={leaveOpen}
+          onAddAthlete={latecomers.pick}
+          onFinish={onFinish}
+        />
       )}
       {latecomers.sheet}
     </>

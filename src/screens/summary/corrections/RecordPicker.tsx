@@ -8,7 +8,6 @@ interface RecordPickerProps {
   onChange: (id: string) => void;
 }
 
-/** Its list is mounted inside the sheet that holds the field, which is how iOS stacks two. */
 export function RecordPicker({
   label,
   choices,

@@ -66,11 +66,7 @@ function Count({ label, testID = label, value, outOf, colour, scale }: CountProp
           {value}
         </Txt>
         {outOf && (
-          <Txt
-            colour="muted"
-            maxFontSizeMultiplier={1}
-            style={[styles.outOf, { fontSize: 18 * scale }]}
-          >{` / ${outOf}`}</Txt>
+          <Txt colour="muted" style={[styles.outOf, { fontSize: 18 * scale }]}>{` / ${outOf}`}</Txt>
         )}
       </Txt>
     </Column>
@@ -80,5 +76,5 @@ function Count({ label, testID = label, value, outOf, colour, scale }: CountProp
 const styles = StyleSheet.create({
   glass: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, borderWidth: 1 },
   rule: { width: 1 },
-  outOf: { letterSpacing: 0, lineHeight: undefined },
+  outOf: { letterSpacing: 0 },
 });

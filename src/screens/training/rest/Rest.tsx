@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useRef, type ReactElement } from 'react';
@@ -11,7 +10,7 @@ import { LastSet } from './LastSet';
 import { NextUp } from './NextUp';
 import { Queue } from './Queue';
 import { RestRing } from './RestRing';
-import { Button, Column, Row, showToast, SquareButton, Txt } from '@/components/ui';
+import { Button, Column, Row, showToast, SquareButton, Txt, useCramped } from '@/components/ui';
 import type { Workout } from '@/domain/training/workout';
 import { RestAdvice } from '@/screens/progress/RestAdvice';
 import { useServices } from '@/state/services';
@@ -20,14 +19,16 @@ import { SPACE } from '@/theme';
 
 interface RestProps {
   workout: Workout;
+  onBack: () => void;
   onAddAthlete: () => void;
   onFinish: () => void;
 }
 
-export function Rest({ workout, onAddAthlete, onFinish }: RestProps): ReactElement {
+export function Rest({ workout, onBack, onAddAthlete, onFinish }: RestProps): ReactElement {
   const { training } = useServices();
   const { exerciseName, headline, turns } = useLineUp(workout);
   const { width, height } = useWindowDimensions();
+  const edge = useCramped() ? styles.hidden : styles.edge;
   const content = useRef<ScrollView>(null);
   const { plan } = workout;
   const [unclaimedId] = workout.unclaimedSetIds;
@@ -70,8 +71,8 @@ export function Rest({ workout, onAddAthlete, onFinish }: RestProps): ReactEleme
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Row style={styles.edge}>
-        <SquareButton icon={ChevronLeft} label="Back" onPress={() => router.dismissTo('/')} />
+      <Row style={edge}>
+        <SquareButton icon={ChevronLeft} label="Back" onPress={onBack} />
         <Column grow>
           <Txt role="heading" type="heading">
             Rest
@@ -104,7 +105,7 @@ export function Rest({ workout, onAddAthlete, onFinish }: RestProps): ReactEleme
           </Column>
         </Column>
       </ScrollView>
-      <Row gap="s" style={styles.edge}>
+      <Row gap="s" style={edge}>
         <Button grow kind="plain" label="Finish session" onPress={finish} style={styles.button} />
         <Button
           grow
@@ -121,6 +122,7 @@ export function Rest({ workout, onAddAthlete, onFinish }: RestProps): ReactEleme
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   edge: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.m },
+  hidden: { display: 'none' },
   content: { gap: SPACE.l, padding: SPACE.gutter, paddingTop: SPACE.s },
   sideways: { flexDirection: 'row', gap: SPACE.xxl },
   button: { minHeight: 64, alignSelf: 'stretch', paddingHorizontal: SPACE.s },

@@ -56,7 +56,7 @@ export function AthleteList({ athletes, header, empty }: AthleteListProps): Reac
             dragged.current = false;
           }}
           onPress={() => {
-            if (item.id !== swipedId) router.push(`/athlete/${item.id}`);
+            if (item.id !== swipedId) router.navigate(`/athlete/${item.id}`);
             else if (!dragged.current) rows[item.id]?.closeRow();
           }}
         />

@@ -45,7 +45,7 @@ function AthleteDetail({ athlete, onDeleting }: AthleteDetailProps): ReactElemen
         <SquareButton
           icon={Pencil}
           label="Edit athlete"
-          onPress={() => router.push(`/athlete-form?id=${id}`)}
+          onPress={() => router.navigate(`/athlete-form?id=${id}`)}
         />
       }
       footer={
@@ -65,7 +65,7 @@ function AthleteDetail({ athlete, onDeleting }: AthleteDetailProps): ReactElemen
           kind="soft"
           icon={ChartScatter}
           label="1RM"
-          onPress={() => router.push(`/one-rep-max?athleteId=${id}`)}
+          onPress={() => router.navigate(`/one-rep-max?athleteId=${id}`)}
         />
         <Button
           grow
@@ -73,7 +73,7 @@ function AthleteDetail({ athlete, onDeleting }: AthleteDetailProps): ReactElemen
           kind="soft"
           icon={Share}
           label="Export"
-          onPress={() => router.push(`/export?athleteId=${id}`)}
+          onPress={() => router.navigate(`/export?athleteId=${id}`)}
         />
       </Row>
       <AthleteProgress athleteId={id} />

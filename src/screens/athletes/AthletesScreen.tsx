@@ -32,7 +32,7 @@ export function AthletesScreen(): ReactElement {
   const addBy = (route: '/athlete-form' | '/roster-import') => (): void => {
     setQuery('');
     setWanted('all');
-    router.push(route);
+    router.navigate(route);
   };
   const mainButton =
     members.length === 0 ? (

@@ -73,7 +73,7 @@ export function FirstRunCard({ hasAthlete }: { hasAthlete: boolean }): ReactElem
       </Row>
       {link && (
         <Tappable
-          onPress={() => router.push(link.to)}
+          onPress={() => router.navigate(link.to)}
           style={[styles.link, { backgroundColor: onFill }]}
         >
           <Column grow>

@@ -24,7 +24,7 @@ export function NoAthletes(why: { searching: boolean; allArchived: boolean }): R
         kind="soft"
         icon={FileUp}
         label="Import a list"
-        onPress={() => router.push('/roster-import')}
+        onPress={() => router.navigate('/roster-import')}
       />
     </Blank>
   );

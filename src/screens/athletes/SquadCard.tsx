@@ -32,7 +32,7 @@ export function SquadCard({ members }: { members: ListedAthlete[] }): ReactEleme
       </Column>
       <Tappable
         aria-label="Squad ranking"
-        onPress={() => router.push('/ranking')}
+        onPress={() => router.navigate('/ranking')}
         style={[styles.ranking, { backgroundColor: onFillWash }]}
       >
         <Icon icon={Trophy} colour="onFill" />

@@ -16,7 +16,7 @@ export function StartButton({ athletes, group }: StartButtonProps): ReactElement
       icon={Play}
       label={group ? `Start session with ${group}` : 'Start session'}
       onPress={() =>
-        router.push({ pathname: '/session-setup', params: athleteIds ? { athleteIds } : {} })
+        router.navigate({ pathname: '/session-setup', params: athleteIds ? { athleteIds } : {} })
       }
     />
   );

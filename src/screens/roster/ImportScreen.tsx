@@ -86,6 +86,7 @@ export function ImportScreen(): ReactElement {
       </Panel>
       <Field
         multiline
+        scrollEnabled
         label="Or paste a list"
         placeholder={`Name, Body mass (${massUnit}), Birth year, Group`}
         hint="One athlete on each line. Names alone are enough."

@@ -6,6 +6,7 @@ import { Column } from './Flex';
 import { Icon, IconChip, type Glyph } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Txt } from './Txt';
+import { useNarrow } from './useNarrow';
 import { CORNER, SPACE, useColours } from '@/theme';
 
 interface ItemRowProps extends Omit<TappableProps, 'children' | 'style'> {
@@ -29,9 +30,15 @@ export function ItemRow({
   trailing,
   ...tappable
 }: ItemRowProps): ReactElement {
+  const narrow = useNarrow();
+  const shownValue = value ? (
+    <Txt colour="muted" digits numberOfLines={2} style={!narrow && styles.value}>
+      {value}
+    </Txt>
+  ) : null;
   const content = (
     <>
-      {icon && <IconChip icon={icon} size={36} colour={danger ? 'danger' : 'accent'} />}
+      {icon && !narrow && <IconChip icon={icon} size={36} colour={danger ? 'danger' : 'accent'} />}
       <Column grow>
         <Txt type="strong" colour={danger ? 'danger' : 'text'}>
           {title}
@@ -41,12 +48,9 @@ export function ItemRow({
             {detail}
           </Txt>
         ) : null}
+        {narrow && shownValue}
       </Column>
-      {value ? (
-        <Txt colour="muted" digits numberOfLines={2} style={styles.value}>
-          {value}
-        </Txt>
-      ) : null}
+      {!narrow && shownValue}
       {trailing}
     </>
   );

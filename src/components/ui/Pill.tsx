@@ -71,7 +71,7 @@ export function Tag({ label, icon, ink = 'accent', ground = 'wash' }: TagProps):
 
 const styles = StyleSheet.create({
   pill: {
-    maxWidth: 300,
+    maxWidth: 280,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { liftSetSchema, sessionSchema } from '../records';
+import { liftSetSchema, sessionSchema, type Session } from '../records';
 
 /** After a longer break, lifting belongs to another visit to the gym, and so to a new session. */
 const SAME_VISIT_MS = 3 * 60 * 60 * 1000;
@@ -99,6 +99,14 @@ export function isFromEarlierVisit({ set, lifters }: Workout, nowMs: number): bo
     ...lifters.flatMap(({ restingSince }) => restingSince ?? []),
   ];
   return times.length > 0 && nowMs - Math.max(...times) > SAME_VISIT_MS;
+}
+
+/** Of finished sessions, those of the latest visit. */
+export function ofLastVisit(sessions: readonly Session[]): Session[] {
+  const lastStartMs = Math.max(...sessions.map(({ startedAt }) => Date.parse(startedAt)));
+  return sessions.filter(
+    ({ startedAt, endedAt }) => lastStartMs - Date.parse(endedAt ?? startedAt) <= SAME_VISIT_MS,
+  );
 }
 
 /** The same plan, queue and loads, with everyone rested and yet to begin a session. */

@@ -116,6 +116,12 @@ const styles = StyleSheet.create({
   grid: { width: '100%', minWidth: 7 * TAP_TARGET, alignSelf: 'center' },
   week: { flexDirection: 'row' },
   weekday: { flex: 1 },
-  day: { flex: 1, height: TAP_TARGET, alignItems: 'center', justifyContent: 'center' },
+  day: {
+    flex: 1,
+    minWidth: TAP_TARGET,
+    height: TAP_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   end: { borderRadius: CORNER.chip },
 });

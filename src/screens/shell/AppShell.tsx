@@ -25,7 +25,8 @@ export function AppShell(): ReactElement | null {
           <Questions>
             <StatusBar style="auto" />
             <ThemeProvider value={behindScreens}>
-              <Stack screenOptions={{ headerShown: false }} />
+              {/* From iOS 26 a swipe anywhere goes back, which competes with a curve's cursor. */}
+              <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
             </ThemeProvider>
           </Questions>
         </TapShield>

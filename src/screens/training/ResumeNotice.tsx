@@ -43,6 +43,6 @@ function OpenWorkout({ workout }: { workout: Workout }): ReactElement {
 }
 
 function FinishButton(): ReactElement {
-  const services = useServices();
-  return <Button small grow kind="plain" label="Finish" onPress={() => finishWorkout(services)} />;
+  const { training } = useServices();
+  return <Button small grow kind="plain" label="Finish" onPress={() => finishWorkout(training)} />;
 }

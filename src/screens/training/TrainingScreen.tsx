@@ -19,8 +19,7 @@ const refuseToLeave = (): void => showToast('End the set first.');
 
 /** The workout in progress: Live set or Rest, on a dark screen that stays awake. */
 export function TrainingScreen(): ReactElement {
-  const services = useServices();
-  const { phone } = services;
+  const { phone, training } = useServices();
   const workout = useTraining((state) => (state.running ? state.workout : null));
   const inFront = useIsFocused();
   const [leaving, setLeaving] = useState(false);
@@ -30,7 +29,7 @@ export function TrainingScreen(): ReactElement {
 
   const finish = (): void => {
     setLeaving(true);
-    if (!finishWorkout(services)) goBack();
+    if (!finishWorkout(training)) goBack();
   };
 
   if (!workout && !leaving) return <Redirect href="/" />;

@@ -33,7 +33,7 @@ test.each([
   const gym = open(leaveOpenFor(24));
   comeBack(gym);
   gym.lift(squat(0.7), squat(0.7));
-  gym.training.finish();
+  expect(gym.training.finish()).toHaveLength(1);
   expect(gym.played).not.toContain('long');
   expect(stored(gym)).toEqual([
     ['2026-03-03', '2026-03-03', '2 × 70'],

@@ -14,6 +14,7 @@ import {
   afterSet,
   forNewVisit,
   isFromEarlierVisit,
+  ofLastVisit,
   restEndsAt,
   sessionIdsOf,
   withLifter,
@@ -146,7 +147,7 @@ export class Training {
     return warning;
   }
 
-  /** Finishes every session that this phone has open. Returns the workout's stored ones. */
+  /** Finishes every session that this phone has open. Returns those to sum up. */
   finish(): string[] {
     this.stopCapture();
     const { workout, running } = this.store.getState();
@@ -154,7 +155,8 @@ export class Training {
     this.run(null);
     finishOpenSessions(this.logbook, endedAt);
     const ids = workout ? [...workout.pastSessionIds, ...sessionIdsOf(workout.lifters)] : [];
-    return ids.filter((id) => this.logbook.sessions.get(id));
+    const stored = ids.flatMap((id) => this.logbook.sessions.get(id)?.session ?? []);
+    return ofLastVisit(stored).map(({ id }) => id);
   }
 
   currentLoadKg(): number | null {

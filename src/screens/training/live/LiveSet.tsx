@@ -90,7 +90,7 @@ export function LiveSet({ workout }: { workout: Workout }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.m },
-  body: { flexGrow: 1 },
+  body: { flexGrow: 1, gap: SPACE.s },
   sideways: { flexDirection: 'row', gap: SPACE.xxl },
   half: { flex: 1 },
   figures: { flexGrow: 2 },

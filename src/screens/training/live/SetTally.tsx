@@ -61,14 +61,24 @@ function Count({ label, testID = label, value, outOf, colour, scale }: CountProp
       >
         {label}
       </Txt>
-      <Txt type="display" centred digits numberOfLines={1} style={sized(44 * scale)}>
-        <Txt type="display" testID={`live: ${testID}`} colour={colour} style={sized(44 * scale)}>
+      <View style={styles.count}>
+        <Txt
+          type="display"
+          testID={`live: ${testID}`}
+          colour={colour}
+          digits
+          style={sized(44 * scale)}
+        >
           {value}
         </Txt>
         {outOf && (
-          <Txt colour="muted" style={[styles.outOf, { fontSize: 18 * scale }]}>{` / ${outOf}`}</Txt>
+          <Txt
+            colour="muted"
+            maxFontSizeMultiplier={1}
+            style={sized(18 * scale)}
+          >{`/ ${outOf}`}</Txt>
         )}
-      </Txt>
+      </View>
     </Column>
   );
 }
@@ -76,5 +86,5 @@ function Count({ label, testID = label, value, outOf, colour, scale }: CountProp
 const styles = StyleSheet.create({
   glass: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, borderWidth: 1 },
   rule: { width: 1 },
-  outOf: { letterSpacing: 0 },
+  count: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'center', gap: SPACE.xs },
 });

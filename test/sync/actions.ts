@@ -125,7 +125,7 @@ export function actionsOn(
       noteEdit(set, now, 'loadKg');
       ledger.openSets.delete(set.id);
       [session.id, now.sessionId].forEach((id) => ledger.contest(id));
-      for (const { id } of reps) ledger.moved(id, now.sessionId, athlete.id);
+      ledger.moved(now, reps, athlete.id);
     },
     removeSet() {
       if (set)

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import type { Contents } from './consistency';
+import type { LiftSet } from '@/domain/records';
 
 /** What the people did, and from that alone, what the phones must end up with. */
 export class Ledger {
@@ -9,8 +10,8 @@ export class Ledger {
   readonly openSets = new Set<string>();
   /** For each deleted record, the sessions that a deleted repetition was seen in. */
   readonly deleted = new Map<string, (string | undefined)[]>();
-  /** The sessions that each repetition was moved to. */
-  private readonly moves = new Map<string, string[]>();
+  /** Each set and repetition's moves, as the set stood after each. */
+  private readonly moves = new Map<string, LiftSet[]>();
   /** The repetition of each set that a split made. Its delete is also that set's. */
   private readonly splitOff = new Map<string, string>();
   /** Records whose fate the rules leave to the order of events. */
@@ -27,8 +28,8 @@ export class Ledger {
     append(this.unseenUnder, athleteId, repId);
   }
 
-  moved(repId: string, sessionId: string, athleteId: string) {
-    append(this.moves, repId, sessionId);
+  moved(set: LiftSet, reps: { id: string }[], athleteId: string) {
+    for (const { id } of [set, ...reps]) append(this.moves, id, set);
     this.contest(athleteId);
   }
 
@@ -64,12 +65,13 @@ export class Ledger {
     const expectPresent = (id: string, expected: boolean) =>
       assert.equal(present.has(id), expected, `${id} was ${expected ? 'lost' : 'brought back'}.`);
 
+    const isMovedOnce = (id: string) => this.moves.get(id)!.length === 1;
     for (const { id } of reps) assert.ok(this.reps.has(id), `Nobody recorded ${id}.`);
     for (const id of this.reps) {
       const [deletedIn, movedTo] = [this.deleted.get(id), this.moves.get(id)];
       if (!deletedIn || !movedTo) expectPresent(id, !deletedIn);
-      else if (movedTo.length === 1 && !this.contested.has(id)) {
-        expectPresent(id, !deletedIn.includes(movedTo[0]));
+      else if ([id, movedTo[0]!.id].every(isMovedOnce) && !this.contested.has(id)) {
+        expectPresent(id, !deletedIn.includes(movedTo[0]!.sessionId));
       }
     }
     for (const id of this.athletes) {

@@ -1,12 +1,18 @@
 import { createMemoryLogbook } from '../../dev/storage/memoryLogbook';
 import { createMemoryStorage } from '../../dev/storage/memoryStorage';
-import type { Cloud } from '@/ports/cloud';
+import type { Cloud, CloudWrite } from '@/ports/cloud';
 
 export const atOnce = async () => {};
 export const DAY_MS = 86_400_000;
 
-type Fate = 'answered' | 'outage' | 'lostAnswer';
+/** "cutShort" stores half of a commit, as when an upload of many commits stops between two. */
+type Fate = 'answered' | 'outage' | 'lostAnswer' | 'cutShort';
 class Interruption extends Error {}
+
+function firstHalf(writes: readonly CloudWrite[]) {
+  const records = writes.filter(({ collection }) => collection !== 'samples');
+  return writes.slice(0, writes.indexOf(records[records.length >> 1]!));
+}
 
 /** A phone whose sync can be stepped one cloud call at a time, and which can be killed. */
 export class Phone {
@@ -85,13 +91,13 @@ export class Phone {
     });
   }
 
-  private async gate<T>(call: () => Promise<T>) {
+  private async gate<T>(call: (fate: Fate) => Promise<T>) {
     const fate = await new Promise<Fate>((resolve) => {
       this.waitingCall = resolve;
       this.onPause.resolve();
     });
-    if (fate === 'answered') return call();
-    if (fate === 'lostAnswer') await call();
+    if (fate === 'answered') return call(fate);
+    if (fate !== 'outage') await call(fate);
     throw new Interruption();
   }
 
@@ -101,7 +107,8 @@ export class Phone {
       uid: cloud.uid,
       changes: (...args) => this.gate(() => cloud.changes(...args)),
       find: (...args) => this.gate(() => cloud.find(...args)),
-      commit: (...args) => this.gate(() => cloud.commit(...args)),
+      commit: (writes) =>
+        this.gate((fate) => cloud.commit(fate === 'cutShort' ? firstHalf(writes) : writes)),
       chunk: (...args) => this.gate(() => cloud.chunk(...args)),
     };
     this.logbook.sync.run(gated, atOnce).then(

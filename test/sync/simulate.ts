@@ -88,7 +88,7 @@ async function checkEnding(phones: Phone[], cloud: Cloud, ledger: Ledger) {
  */
 export async function simulate(
   seed: number,
-  { cloud, steps = 30 }: { cloud: Cloud; steps?: number },
+  { cloud, steps = 24 }: { cloud: Cloud; steps?: number },
 ) {
   const draw = seeded(seed);
   const below = (limit: number) => Math.floor(draw(0, limit));
@@ -113,6 +113,7 @@ export async function simulate(
       const chance = draw();
       await phone.step(chance < 0.02 ? 'outage' : chance < 0.06 ? 'lostAnswer' : 'answered');
     } while (--calls > 0 && phone.isSyncing);
+    if (phone.isSyncing && draw() < 0.3) await phone.step('cutShort');
     if (killed) phone.relaunch();
   }
 

@@ -59,9 +59,11 @@ export function merge(kind: Kind, local: Entry, remote: Remote, unsent: boolean)
   const { updatedAt } = (isLater ? local : remote).record;
   const deleted = unsent ? isDeleted(kind, local, remote) : remote.record.deleted;
   const record = { ...contentOf(kind, local, remote), deleted, updatedAt };
+  const lacks = (version: object): boolean => alters<object>(remote.record, version);
+  // An unsent record that lost still goes, to give the cloud the figures worked out after the merge.
   const differs = deleted
     ? !remote.record.deleted
-    : isLater || (unsent && alters<object>(remote.record, local.record));
+    : lacks(record) || (unsent && lacks(local.record));
   const ahead = differs || moves > remote.moves;
   const placedHere = (ahead && keepsPlace(kind, local, remote)) || undefined;
   return { entry: { ...remote, record, moves, placedHere }, ahead };

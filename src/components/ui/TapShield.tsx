@@ -64,7 +64,7 @@ export function useTapShield(meaning?: string): Shield['noteTap'] {
   const pressed = useRef(false);
   useLayoutEffect(
     () => () => {
-      if (meaning || pressed.current) shield?.raise();
+      if ((meaning || pressed.current) && shield?.recentTap()) shield.raise();
     },
     [shield, meaning],
   );

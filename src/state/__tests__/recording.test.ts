@@ -65,6 +65,14 @@ test('a load changed during a set applies to the whole set', () => {
   expect(gym.state().live.reps[0].meanPowerW).toBeCloseTo(2 * live.reps[0].meanPowerW);
 });
 
+test('a repetition discarded from the summary leaves the set in progress too', () => {
+  const gym = openTestGym();
+  gym.begin();
+  gym.lift(squat(0.8), squat(0.8));
+  gym.logbook.reps.choose(gym.state().live.reps[0].id, 'discard');
+  expect(gym.state().live.set.repCount).toBe(1);
+});
+
 test('empty sets and sessions are not kept', () => {
   const gym = openTestGym();
   gym.begin();

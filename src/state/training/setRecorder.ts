@@ -13,13 +13,6 @@ import {
   type Movement,
 } from '@/kinematics';
 
-interface RecorderEvents {
-  /** A repetition was cued and saved. */
-  onSaved(live: SetWithReps): void;
-  /** Someone lifted while no set was open. If a set is opened now, the lift counts in it. */
-  onUncalledLift(): void;
-}
-
 /** Turns the encoder's movements into the repetitions of a set: judges, cues, then saves each. */
 export class SetRecorder {
   readonly tracker = new MovementTracker((movement) => this.onMovement(movement));
@@ -31,7 +24,8 @@ export class SetRecorder {
   constructor(
     private readonly logbook: Logbook,
     private readonly announcer: Announcer,
-    private readonly events: RecorderEvents,
+    /** Someone lifted while no set was open. If a set is opened now, the lift counts in it. */
+    private readonly onUncalledLift: () => void,
   ) {}
 
   /** Records into this set from now on, or into none. Returns what the set holds already. */
@@ -68,7 +62,7 @@ export class SetRecorder {
     return captureWarning(movement);
   }
 
-  private get stored(): SetWithReps | null {
+  get stored(): SetWithReps | null {
     return this.open && this.logbook.sets.get(this.open.set.id);
   }
 
@@ -78,7 +72,7 @@ export class SetRecorder {
 
   private onMovement(movement: Movement): void {
     const shape = { ...movement, ...movement.measures };
-    if (!this.open && looksLikeRepetition(shape, this.historyRangeM)) this.events.onUncalledLift();
+    if (!this.open && looksLikeRepetition(shape, this.historyRangeM)) this.onUncalledLift();
     if (this.open?.session.mode !== 'auto') return;
 
     const lifted: RepFacts[] = [...this.reps];
@@ -129,6 +123,6 @@ export class SetRecorder {
       ...open.set,
       sampleRateHz: Math.round(this.tracker.sampleRateHz),
     };
-    this.events.onSaved(this.logbook.recording.saveReps(open.session, set, reps, traces));
+    this.logbook.recording.saveReps(open.session, set, reps, traces);
   }
 }

@@ -67,13 +67,10 @@ export class Training {
       live: null,
       capturing: false,
     }));
-    this.recorder = new SetRecorder(logbook, announcer, {
-      onSaved: (live) => this.show({ live }),
-      onUncalledLift: () => this.onUncalledLift(),
-    });
+    this.recorder = new SetRecorder(logbook, announcer, () => this.onUncalledLift());
     link.onFrame((bytes, direction) => this.onFrames(bytes, direction));
     link.onBreak(() => this.onBreak());
-    logbook.subscribe(() => this.dropDeleted());
+    logbook.subscribe(() => this.followLogbook());
     phone.onForeground((inFront) => {
       if (inFront && this.store.getState().running && this.wasLeftOpen()) this.resume();
     });
@@ -216,12 +213,12 @@ export class Training {
     this.change((workout) => withUncalledSet(this.logbook, workout, iso(Date.now())));
   }
 
-  /** An athlete or the exercise can be deleted, here or by sync, while the workout is open. */
-  private dropDeleted(): void {
+  /** Shows the set as it is saved or corrected, and drops whoever or whatever has been deleted. */
+  private followLogbook(): void {
     const { workout, running } = this.store.getState();
     const left = workout && withoutDeleted(this.logbook, workout);
-    if (left === workout) return;
-    if (left) this.run(left, running);
-    else this.finish();
+    if (workout && !left) this.finish();
+    else if (left !== workout) this.run(left, running);
+    else if (running && workout?.set) this.show({ live: this.recorder.stored });
   }
 }

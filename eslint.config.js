@@ -53,6 +53,10 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       'no-console': 'error',
+      'no-restricted-properties': [
+        'error',
+        { object: 'router', property: 'push', message: 'A double tap pushes twice: use navigate.' },
+      ],
       'no-restricted-globals': ['error', '__DEV__'],
       'import/no-restricted-paths': [
         'error',

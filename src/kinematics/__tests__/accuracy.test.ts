@@ -89,6 +89,22 @@ test('jitter and coarse steps do not fake a braking phase', () => {
   );
 });
 
+test('stamps that jitter about a steady sampler cost no accuracy', () => {
+  const encoders = fc.constantFrom([100, 3], [300, 1]);
+  always(
+    fc.property(fc.nat(), encoders, (seed, [rateHz, jitterMs]) => {
+      const draw = seeded(seed);
+      const trace = recorded([squat(0.85)], { rateHz, stepUm: 100 });
+      const tMs = trace.tMs.map((_, tick) => (tick * 1000) / rateHz + draw(0, 2 * jitterMs));
+      const { meanPropVelMs, peakVelMs } = track(trace)[0].measures;
+      expect(track({ ...trace, tMs })[0].measures).toMatchObject({
+        meanPropVelMs: expect.closeTo(meanPropVelMs, 2),
+        peakVelMs: expect.closeTo(peakVelMs, 2),
+      });
+    }),
+  );
+});
+
 test.each([20, 30, 45, 60])('a noisy recording at %i Hz still counts right', (rateHz) => {
   const speeds = [0.8, 0.5, 0.25];
   const found = track(

@@ -20,9 +20,9 @@ function counted(motions: Motion[], encoder?: EncoderOptions, historyM: number |
     if (movement.extendsPrevious) kept.pop();
     kept.push(movement);
   }
-  const shapes = kept.map(({ measures, lowering }) => ({
-    ...measures,
-    lowering,
+  const shapes = kept.map((movement) => ({
+    ...movement,
+    ...movement.measures,
     userChoice: null,
   }));
   return judgeMovements(shapes, historyM)
@@ -91,11 +91,11 @@ test('the bounces of a dropped bar are strays, even when they outnumber the lift
 
 test('standing up after a jump is a stray', () => {
   always(
-    fc.property(between(0.15, 0.4), (landingM) => {
+    fc.property(between(0.15, 0.48), between(0.45, 0.9), (landingM, landingS) => {
       const jump = sequence(
         stroke(-0.35, 0.6),
         stroke(0.65, 0.5),
-        stroke(-0.3 - landingM, 0.45),
+        stroke(-0.3 - landingM, landingS),
         up(landingM),
       );
       expect(counted([jump, jump, jump])).toBe('rep short rep short rep short');
@@ -148,9 +148,39 @@ describe('a grind that stalls', () => {
     expect(found[1].startMs).toBeCloseTo(found[0].startMs, -1);
   });
 
+  test('just off the bottom or just under the top keeps its small part', () => {
+    for (const parts of [
+      [0.06, 0.49],
+      [0.49, 0.06],
+    ]) {
+      const grind = parts.map((partM) => sequence(stroke(partM, 0.4 + 3 * partM), pause(0.6)));
+      expect(track(recorded([stroke(-0.55, 1), ...grind])).at(-1)?.measures.distanceM).toBeCloseTo(
+        0.55,
+        2,
+      );
+    }
+  });
+
+  test('takes in no shrug after a full lift', () => {
+    const found = track(recorded([squat(0.2), stroke(0.06, 0.5)]), 0.56);
+    expect(found).toMatchObject([{ measures: { distanceM: expect.closeTo(0.5, 2) } }]);
+  });
+
   test('twice, with no range to go by, is one repetition', () => {
-    const part = sequence(stroke(0.17, 0.9), pause(0.2));
+    const part = sequence(stroke(0.17, 0.9), pause(0.6));
     expect(counted([part, part, part])).toBe('rep');
+  });
+
+  test('twice, and for long, is one repetition where three parts make up the lowering', () => {
+    const part = sequence(stroke(0.17, 0.7), pause(1.1));
+    expect(counted([stroke(-0.51, 1), part, part, part])).toBe('rep');
+  });
+
+  test('is not made of an unrack and a slow press, or of small nudges', () => {
+    expect(counted([up(0.13, 0.2), up(0.45, 0.25), squat(0.25, 0.45)])).toBe('short rep rep');
+    const nudge = sequence(stroke(0.05, 0.4), pause(0.4));
+    for (const historyM of [null, 0.5])
+      expect(counted([nudge, nudge, nudge], {}, historyM)).toBe('');
   });
 
   test('is not joined across the start of a set', () => {

@@ -32,6 +32,18 @@ test.each([
     null,
     'rep? short?',
   ],
+  [
+    'a pick-up from the floor may count, but stays in doubt',
+    [bare(0.6), round(0.5), round(0.5)],
+    null,
+    'rep? rep rep',
+  ],
+  [
+    'two tugs do not outvote a deadlift',
+    [bare(0.14), round(0.14), bare(0.41)],
+    null,
+    'short? short? rep?',
+  ],
   ['history settles a first lift', [round(0.5)], 0.52, 'rep'],
   [
     'history spots an unrack and a rerack with no lift between',

@@ -146,11 +146,22 @@ test('a lift that the link drops in is lost whole, and the next one is measured'
   );
 });
 
-test('a lift that begins with the very first frame counts', () => {
+test.each([100, 2000])('a lift that begins with the very first frame at %i Hz counts', (rateHz) => {
   const { tracker, feed, found } = newTracker();
   tracker.interrupt();
-  feed(traceOf(rowsOf(recorded([steadyRise({ velocityMs: 0.5, distanceM: 0.5 })])).slice(50)));
-  expect(found).toMatchObject([{ hasGap: false, measures: { meanVelMs: expect.closeTo(0.5, 2) } }]);
+  feed(
+    traceOf(
+      rowsOf(recorded([steadyRise({ velocityMs: 0.5, distanceM: 0.5 })], { rateHz })).slice(
+        rateHz / 2,
+      ),
+    ),
+  );
+  expect(found).toMatchObject([
+    {
+      hasGap: false,
+      measures: { meanVelMs: expect.closeTo(0.5, 2), distanceM: expect.closeTo(0.5, 2) },
+    },
+  ]);
 });
 
 test('an encoder that hangs from above is turned over', () => {

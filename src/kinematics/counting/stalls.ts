@@ -1,4 +1,6 @@
+import { MIN_DISTANCE_M } from '../definitions';
 import { heightOf, type Stroke } from '../stream/strokes';
+import { HANDLING_M } from './shapes';
 
 /** A lifter who is stuck for longer than this, or sinks further, has given up on the lift. */
 export const LONGEST_STALL_MS = 3000;
@@ -7,9 +9,15 @@ export const DEEPEST_SAG_M = 0.06;
 /** The ranges of one lifter's full repetitions differ by less than this share. */
 const RANGE_TOLERANCE = 0.15;
 
-/** Slow parts with only a hitch between them are a grind, even with no range to make up. */
-const GRIND_VELOCITY_MS = 0.3;
-const LONGEST_HITCH_MS = 400;
+/** A nearly whole part takes in a small one only if that halves what it lacks of its lowering. */
+const MENDED_SHARE = 0.5;
+
+/** The parts of a grind average less than this. */
+const GRIND_VELOCITY_MS = 0.35;
+
+/** A lifter takes longer than this to get set after an unrack, or to move off after a lift. */
+const LONGEST_HITCH_MS = 750;
+
 /** The longest range of a lift that can be ground out: a tall lifter's squat. */
 const LONGEST_GRIND_M = 0.75;
 
@@ -22,17 +30,30 @@ interface Ranges {
 export function resumes(first: Stroke, next: Stroke, { usualM, loweredM }: Ranges): boolean {
   const stallMs = next.startMs - first.endMs;
   if (stallMs > LONGEST_STALL_MS || first.toM - next.fromM > DEEPEST_SAG_M) return false;
-
-  const makesUp = (heightM: number, rangeM: number | null): boolean =>
-    rangeM !== null && Math.abs(heightM / rangeM - 1) <= RANGE_TOLERANCE;
-  const isWhole = (heightM: number): boolean =>
-    makesUp(heightM, usualM) || makesUp(heightM, loweredM);
-  if (isWhole(heightOf(first)) || isWhole(heightOf(next))) return false;
+  const partsM = [first, next].map(heightOf);
+  const isGrind = isSlow(first) && isSlow(next) && Math.max(...partsM) >= MIN_DISTANCE_M;
+  const isHitch = isGrind && stallMs <= LONGEST_HITCH_MS;
   const totalM = next.toM - first.fromM;
-  if (isWhole(totalM)) return true;
 
-  const isSlow = (part: Stroke): boolean =>
-    (1000 * heightOf(part)) / (part.endMs - part.startMs) < GRIND_VELOCITY_MS;
-  const fullM = Math.max(usualM ?? 0, loweredM ?? 0) || LONGEST_GRIND_M;
-  return totalM < fullM && stallMs <= LONGEST_HITCH_MS && isSlow(first) && isSlow(next);
+  const rangesM = [usualM, loweredM].filter((rangeM) => rangeM !== null);
+  if (rangesM.length === 0) {
+    const leastPartM = isHitch ? MIN_DISTANCE_M : HANDLING_M;
+    return isGrind && Math.min(...partsM) >= leastPartM && totalM < LONGEST_GRIND_M;
+  }
+  const isWhole = (heightM: number): boolean =>
+    rangesM.some((rangeM) => Math.abs(heightM / rangeM - 1) <= RANGE_TOLERANCE);
+  const wholeM = partsM.find(isWhole);
+  if (wholeM !== undefined) {
+    return (
+      isHitch &&
+      loweredM !== null &&
+      Math.abs(loweredM - totalM) < MENDED_SHARE * (loweredM - wholeM)
+    );
+  }
+  // Parts that fall short of the range may have a third still to come.
+  return isWhole(totalM) || (isGrind && totalM < Math.max(...rangesM));
+}
+
+function isSlow(part: Stroke): boolean {
+  return (1000 * heightOf(part)) / (part.endMs - part.startMs) < GRIND_VELOCITY_MS;
 }

@@ -21,6 +21,7 @@ interface Fit {
   timeMs: number;
   positionM: number;
   ofLead: number;
+  ofNext: number;
   misfit: number;
 }
 
@@ -76,6 +77,7 @@ function fitAt(cornerMs: number, { lead, next }: Terms, { inward, near }: Site):
   return {
     timeMs: cornerMs,
     ofLead,
+    ofNext,
     positionM: originM + (inward * (y - ofLead * l - ofNext * n)) / w,
     misfit: isSeen && ofLead > 0 ? yy - (y * y) / w - ofLead * ly - ofNext * ny : Infinity,
   };

@@ -87,10 +87,11 @@ function cornerAt(site: Site, shapes: Corner[], curve: Float64Array, stepM: numb
     0,
   );
   for (const shape of shapes) {
-    const { timeMs, positionM, ofLead, misfit } = fitCorner(shape, site);
+    const { timeMs, positionM, ofLead, ofNext, misfit } = fitCorner(shape, site);
     const leastLead =
       shape.kind === 'dead' ? LEAST_JUMP_M_PER_MS : stepM / shape.lead(SHOWN_WITHIN_MS);
-    if (ofLead < leastLead || !(misfit < toBeat * shape.misfitShare)) continue;
+    const risesOutside = -1000 * ofNext * shape.next(-1) > START_VELOCITY_MS;
+    if (risesOutside || ofLead < leastLead || !(misfit < toBeat * shape.misfitShare)) continue;
     best = { timeMs, positionM, kind: shape.kind };
     toBeat = misfit / shape.misfitShare;
   }

@@ -6,6 +6,9 @@ const ROUNDING_MS = 0.99;
 /** Rounding alone scatters stamps by 0.29 ms about a steady beat. More than this is real jitter. */
 const STEADY_SCATTER_MS = 0.36;
 
+/** Stamps that the bar does not follow may scatter by this share of the period. */
+const SLIP_SHARE = 0.25;
+
 /** This near to a period of 1 ms, a step of 0 or 2 ms may be rounding, or a repeat or a loss. */
 const NEAR_ONE_MS = 0.1;
 
@@ -44,19 +47,20 @@ export function sampleRateOf(trace: Trace): number {
 /**
  * When each sample was taken, in ms from the first. At 120 Hz the stamps step by 8 or 9 ms, which
  * would read as a 12% ripple in velocity. So a line is fitted through them, and its times are used
- * if rounding explains all that is left over.
+ * if rounding explains all that is left over, or if the bar's path bears the line out.
  */
 export function sampleTimes(trace: Trace, periodMs: number): Float64Array {
   const { tMs } = trace;
   const count = tMs.length;
   const firstMs = tMs[0]!;
   const slips = slipEvidence(trace, periodMs) > 0;
+  const longestMs = longestSlipMs(periodMs);
   const times = new Float64Array(count);
   let [beat, lastMs, sumB, sumT, sumBB, sumBT, sumTT] = [0, 0, 0, 0, 0, 0, 0];
   for (let at = 1; at < count; at += 1) {
     const stampMs = tMs[at]! - firstMs;
     const stepMs = stampMs - lastMs;
-    const isOneBeat = slips ? stepMs <= 2 : Math.abs(stepMs - periodMs) < ROUNDING_MS;
+    const isOneBeat = slips ? stepMs < longestMs : Math.abs(stepMs - periodMs) < ROUNDING_MS;
     beat += isOneBeat ? 1 : Math.round(stepMs / periodMs);
     times[at] = beat;
     lastMs = stampMs;
@@ -70,7 +74,7 @@ export function sampleTimes(trace: Trace, periodMs: number): Float64Array {
   const beatMs = covariance / (sumBB - (sumB * sumB) / count);
   const variance = (sumTT - (sumT * sumT) / count - beatMs * covariance) / count;
 
-  const isSteady = variance < STEADY_SCATTER_MS ** 2;
+  const isSteady = variance < Math.max(STEADY_SCATTER_MS, slips ? SLIP_SHARE * periodMs : 0) ** 2;
   for (let at = 1; at < count; at += 1) {
     times[at] = isSteady ? times[at]! * beatMs : tMs[at]! - firstMs;
   }
@@ -78,18 +82,25 @@ export function sampleTimes(trace: Trace, periodMs: number): Float64Array {
 }
 
 /**
- * Positive when the bar keeps its pace through steps of 0 and 2 ms, so that only the stamps slip.
- * Negative when it follows them, so that frames were repeated or lost.
+ * Positive when the bar keeps its pace through the odd steps, so that only the stamps slip or
+ * jitter. Negative when it follows them, so that frames were repeated, lost or taken unevenly.
  */
 function slipEvidence({ tMs, posUm }: Trace, periodMs: number): number {
-  if (Math.abs(periodMs - 1) > NEAR_ONE_MS) return 0;
+  const longestMs = longestSlipMs(periodMs);
+  const usualMs = Math.round(periodMs);
   let evidence = 0;
   for (let at = BESIDE + 1, last = tMs.length - BESIDE; at < last; at += 1) {
     const stepMs = tMs[at]! - tMs[at - 1]!;
-    if (stepMs !== 0 && stepMs !== 2) continue;
+    if (stepMs === usualMs || stepMs >= longestMs) continue;
+    if (Math.abs(stepMs - periodMs) < 1 - NEAR_ONE_MS) continue;
     const stepUm = posUm[at]! - posUm[at - 1]!;
     const paceUm = (posUm[at + BESIDE]! - posUm[at - 1 - BESIDE]! - stepUm) / (2 * BESIDE);
-    evidence += (stepUm - paceUm * stepMs) ** 2 - (stepUm - paceUm) ** 2;
+    evidence += (stepUm - (paceUm * stepMs) / periodMs) ** 2 - (stepUm - paceUm) ** 2;
   }
   return evidence;
+}
+
+/** From this long on, a step holds a lost frame, however the stamps slip. */
+function longestSlipMs(periodMs: number): number {
+  return 1.5 * (periodMs + ROUNDING_MS);
 }

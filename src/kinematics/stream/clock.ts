@@ -4,9 +4,6 @@ const TRUSTED_STEP_MS = 500;
 /** A clock that leaps further forward than this has restarted, like one that leaps back. */
 const LONGEST_SILENCE_MS = 3_600_000;
 
-/** How long a restart is taken to last, since the stamps cannot say: one frame at 100 Hz. */
-const RESTART_MS = 10;
-
 interface SampleSink {
   add: (timeMs: number, posUm: number) => void;
 }
@@ -15,6 +12,8 @@ interface SampleSink {
 export class Clock {
   nowMs = 0;
   private newestStamp: number | null = null;
+  /** The last step forward. A restart is taken to last as long, since the stamps cannot say. */
+  private frameMs = 1;
   private mayRestart = false;
   /** A stamp that waits to be confirmed, with its one or, at 2000 Hz, two samples. */
   private leap: { stamp: number; positionsUm: number[] } | null = null;
@@ -41,6 +40,7 @@ export class Clock {
     const timeMs = this.nowMs + stepMs;
     if (stepMs >= 0) {
       this.nowMs = timeMs;
+      this.frameMs = stepMs || 1;
       this.newestStamp = stamp;
     }
     this.leap = null;
@@ -62,7 +62,7 @@ export class Clock {
 
   private leapTo(stamp: number): void {
     const silenceMs = (stamp - this.newestStamp!) | 0;
-    this.nowMs += silenceMs > 0 && silenceMs <= LONGEST_SILENCE_MS ? silenceMs : RESTART_MS;
+    this.nowMs += silenceMs > 0 && silenceMs <= LONGEST_SILENCE_MS ? silenceMs : this.frameMs;
     this.newestStamp = stamp;
     this.mayRestart = false;
   }

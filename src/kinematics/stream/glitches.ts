@@ -44,7 +44,7 @@ function vetBend(tMs: Int32Array, posUm: Int32Array, at: number, count: number):
   const offUm = (place: number): number => umTo(place) - heading * msTo(place);
 
   const sizeUm = Math.abs(offUm(at));
-  if (sizeUm <= allowedUm(msTo(at))) return SOUND;
+  if (sizeUm <= allowedUm(Math.min(msTo(at), -msTo(from)))) return SOUND;
   let runsBeside = sizeUm > CLEARLY * allowedUm(msTo(at));
   for (let next = at + 1; next <= at + WITNESSES; next += 1) {
     if (next === count) return { kind: 'unclear' };

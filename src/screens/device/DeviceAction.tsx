@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, goBack, Row } from '@/components/ui';
+import { Button, goBack, Row, useNarrow } from '@/components/ui';
 import { isSeeking } from '@/state/link/linkState';
 import type { ScanState } from '@/state/link/scanner';
 import { useLink } from '@/state/link/useLink';
@@ -10,6 +10,7 @@ import { useServices } from '@/state/services';
 export function DeviceAction({ scan, hasIds }: { scan: ScanState; hasIds: boolean }): ReactElement {
   const { link } = useServices();
   const { phase, device, radio } = useLink();
+  const narrow = useNarrow();
   const kind = radio === null || radio === 'on' ? 'main' : 'plain';
 
   if (!hasIds) {
@@ -20,8 +21,8 @@ export function DeviceAction({ scan, hasIds }: { scan: ScanState; hasIds: boolea
   if (phase === 'connected') {
     return (
       <Row>
-        <Button kind="plain" label="Disconnect" onPress={link.disconnect} />
-        <Button grow label="Done" onPress={goBack} />
+        <Button grow kind="plain" label="Disconnect" onPress={link.disconnect} />
+        {!narrow && <Button grow label="Done" onPress={goBack} />}
       </Row>
     );
   }

@@ -2,9 +2,10 @@ import Equal from 'lucide-react-native/icons/equal';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatDate, signOf } from './words';
 import { TrendChart } from '@/components/charts/TrendChart';
-import { Column, Panel, Row, Tag, Txt } from '@/components/ui';
+import { Column, Panel, Row, Tag, Txt, useNarrow } from '@/components/ui';
 import { countOf } from '@/domain/format';
 import type { Dated } from '@/domain/strength/trends';
 
@@ -29,6 +30,7 @@ export function TrendPanel({
   needs,
   children,
 }: TrendPanelProps): ReactElement {
+  const narrow = useNarrow();
   const [first, second] = trend;
   const values = trend.map(({ value }) => formatValue(value));
   const latest = values.at(-1);
@@ -36,8 +38,8 @@ export function TrendPanel({
 
   return (
     <Panel>
-      <Row>
-        <Column accessible grow testID={`trend: ${title}`}>
+      <Row wrap={narrow}>
+        <Column accessible grow style={narrow && styles.wholeRow} testID={`trend: ${title}`}>
           <Txt type="caption" colour="muted">
             {title}
           </Txt>
@@ -70,3 +72,7 @@ export function TrendPanel({
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  wholeRow: { minWidth: '100%' },
+});

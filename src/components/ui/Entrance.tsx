@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { TapCover } from './TapShield';
 import { MOTION_MS, useColours } from '@/theme';
 
 const ENTRANCES = {
@@ -31,8 +32,13 @@ export function Entrance({
   );
 }
 
-/** Dims what lies under a sheet or the dialog. */
+/** Dims what lies under a sheet or the dialog, and takes the second half of a double tap. */
 export function Scrim(): ReactElement {
   const { scrim } = useColours();
-  return <Entrance by="fade" style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]} />;
+  return (
+    <>
+      <Entrance by="fade" style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]} />
+      <TapCover />
+    </>
+  );
 }

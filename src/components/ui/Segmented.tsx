@@ -46,7 +46,8 @@ export function Segmented<Value>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.xs, borderRadius: CORNER.field },
-  growing: { flexGrow: 1 },
+  // Yoga adds a share of the free room on top of a least width, where CSS does not.
+  growing: { flexGrow: 1, minWidth: 0 },
   option: {
     justifyContent: 'center',
     paddingHorizontal: SPACE.m,

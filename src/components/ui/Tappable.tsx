@@ -51,7 +51,7 @@ export function Tappable({
       role={role}
       disabled={disabled}
       onPress={(event) => {
-        noteTap?.(event);
+        noteTap(event);
         onPress?.(event);
       }}
       onPressIn={(event) => {

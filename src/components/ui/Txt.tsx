@@ -1,5 +1,5 @@
 import { createContext, use, type ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { TYPE, useColours, type ColourRole, type TypeRole } from '@/theme';
 
 export interface TxtProps extends TextProps {
@@ -15,7 +15,8 @@ const LARGEST_SCALED = 32;
 
 /**
  * Android gives a line the height of its last span, so a small unit would crop the figure before
- * it. Text inside text therefore inherits its line height, and how far that grows.
+ * it. Text inside text therefore inherits its line height, and how far that grows. In a browser it
+ * keeps its own, since there an inherited one makes the line taller.
  */
 const InsideText = createContext(false);
 
@@ -37,7 +38,7 @@ export function Txt({
         maxFontSizeMultiplier={nested ? undefined : mostGrowth}
         style={[
           face,
-          !nested && { lineHeight },
+          (!nested || Platform.OS === 'web') && { lineHeight },
           { color: colours[colour] },
           centred && styles.centred,
           digits && styles.digits,

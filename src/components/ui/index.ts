@@ -5,7 +5,7 @@ export { ChoiceList } from './ChoiceList';
 export { ChoiceSheet, type Choice } from './ChoiceSheet';
 export { Field, Labelled, SearchField } from './Field';
 export { FigureGrid } from './FigureGrid';
-export { FigureTiles, type Figure } from './FigureTiles';
+export { FigureTiles } from './FigureTiles';
 export { Column, Row } from './Flex';
 export { FormField } from './FormField';
 export { goBack } from './goBack';

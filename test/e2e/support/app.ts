@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import type { SeedPlan } from '../../../dev/storage/seed';
+import { differencesOnPhone } from './phoneLayout';
 
 export { expect };
 
@@ -44,7 +45,10 @@ export const openTab = (page: Page, name: string) => page.getByRole('tab', { nam
 export const cuesPlayed = (page: Page) =>
   page.evaluate(() => window.tautline.cues.played.map(({ cue }) => cue));
 
-/** axe finds no serious fault, and every control is at least 44 points each way. */
+/**
+ * axe finds no serious fault, every control is at least 44 points each way, and a phone's layout
+ * engine gives every box the same size.
+ */
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -65,4 +69,6 @@ export async function expectAccessible(page: Page) {
         .map((control) => control.ariaLabel ?? control.textContent),
     );
   expect(small).toEqual([]);
+
+  await expect.poll(() => differencesOnPhone(page)).toEqual([]);
 }

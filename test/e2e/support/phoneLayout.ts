@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import type { Node, Yoga } from 'yoga-layout/load';
 import { readBoxes, type Box } from './boxes';
 
-/** One step of the spacing grid. */
-const TOLERANCE = 4;
+/** Yoga rounds each edge to a whole point. */
+const TOLERANCE = 2;
 const SIDES = ['left', 'top', 'right', 'bottom'];
 
 type Setter = (node: Node, value: string) => void;

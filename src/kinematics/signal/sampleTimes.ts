@@ -41,7 +41,8 @@ export function periodOf(tMs: Int32Array): number {
 /** The encoder's own rate, whatever was lost on the way. 0 when there is no telling. */
 export function sampleRateOf(trace: Trace): number {
   const periodMs = periodOf(trace.tMs);
-  return periodMs && 1000 / (slipEvidence(trace, periodMs) < 0 ? 1 : periodMs);
+  const isOneMs = Math.abs(periodMs - 1) < NEAR_ONE_MS && slipEvidence(trace, periodMs) < 0;
+  return periodMs && 1000 / (isOneMs ? 1 : periodMs);
 }
 
 /**

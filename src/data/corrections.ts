@@ -1,7 +1,7 @@
 import type { Logbook } from './api';
 import { amend, edit, removeSet, save } from './edits';
 import { rederive, renumber, repsOf, setsOf } from './figures';
-import { afterSetLeft, movesOf, setMoves } from './placing';
+import { afterSetLeft, countMove, movesOf } from './placing';
 import { datedId, dayOf, monthOf } from './store/layout';
 import type { Store } from './store/store';
 import { LIMITS, type LiftSet, type Session } from '@/domain/records';
@@ -65,7 +65,7 @@ export function createSets(store: Store): Logbook['sets'] {
         const [setId, moves] = [idBeside(id), movesOf(store, id)];
         save(store, 'sets', { ...set, id: setId, startedAt: reps[at]!.recordedAt });
         for (const rep of reps.slice(at)) amend(store, 'reps', rep.id, { setId });
-        setMoves(store, setId, moves);
+        store.put('sets', { ...records.entry('sets', setId)!, moves });
         rederive(store, id);
         rederive(store, setId);
         renumber(store, set.sessionId);
@@ -91,7 +91,7 @@ export function createSets(store: Store): Logbook['sets'] {
           bodyMassKg: (from.athleteId === athlete.id ? set.bodyMassKg : null) ?? athlete.bodyMassKg,
           includeBodyMass: (from.exerciseId === exercise.id ? set : exercise).includeBodyMass,
         });
-        setMoves(store, id, movesOf(store, id) + 1);
+        countMove(store, id);
         rederive(store, id);
         renumber(store, sessionId);
         afterSetLeft(store, from.id);

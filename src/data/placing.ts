@@ -28,9 +28,9 @@ export function movesOf(store: Store, setId: string): number {
 }
 
 /** A higher count takes a set and its repetitions out of the reach of a delete at the old place. */
-export function setMoves(store: Store, setId: string, moves: number): void {
+export function countMove(store: Store, setId: string): void {
+  const moves = movesOf(store, setId) + 1;
   for (const { kind, id } of withReps(store, setId)) {
-    const entry = store.records.entry(kind, id)!;
-    if (entry.moves !== moves) putLocal(store, kind, { ...entry, moves });
+    putLocal(store, kind, { ...store.records.entry(kind, id)!, moves });
   }
 }

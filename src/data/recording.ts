@@ -1,7 +1,7 @@
 import type { Logbook, SessionFacts } from './api';
 import { alters, amend, bringBack, markUnsent, save } from './edits';
 import { rederive, renumber, repsOf } from './figures';
-import { afterSetLeft, clearIfEmpty, movesOf, setMoves } from './placing';
+import { afterSetLeft, clearIfEmpty, countMove } from './placing';
 import { datedId, dayOfTime } from './store/layout';
 import type { Store } from './store/store';
 import { encodeTrace } from './store/traceCodec';
@@ -46,7 +46,7 @@ function saveSet(
       save(store, 'reps', derived.reps[place]!);
   });
   if (stored && stored.sessionId !== set.sessionId) {
-    setMoves(store, set.id, movesOf(store, set.id) + 1);
+    countMove(store, set.id);
     afterSetLeft(store, stored.sessionId);
   }
   renumber(store, set.sessionId);

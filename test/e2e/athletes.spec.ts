@@ -46,6 +46,9 @@ test('check 1: a fresh install is empty, takes an athlete, and leads on to the f
   await expect(athleteRow(page, 'Test Athlete')).toContainText('Last session');
   await expect(page.getByTestId('block card')).toContainText('1 set · 1 rep');
   await expect(guide).toBeHidden();
+  await athleteRow(page, 'Test Athlete').click();
+  await button(page, 'All sessions').click();
+  await expect(button(page, 'Athlete: Test Athlete')).toBeVisible();
 });
 
 test('squad: groups filter and pick, archiving keeps sessions, and a swipe deletes them', async ({

@@ -86,7 +86,9 @@ test('check 8: a 30 s rest beeps at 10 s and at 0, then counts up', async ({ pag
   await openSetup(page);
   await startSet(page, { fields: { Load: '50', Rest: '30' } });
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
-  // The second tap would fall on Next set.
+  // A second tap would close the sheet again, or fall on Next set.
+  await button(page, '50 kg, change the load').dblclick();
+  await button(page, 'Close').click();
   await button(page, 'End set').dblclick();
   const timer = page.getByRole('timer');
   await expect(timer).toContainText('0:30of 0:30');

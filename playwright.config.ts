@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './dev/web/chromium';
 import { PREVIEW_URL } from './dev/web/preview';
@@ -6,7 +7,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 3,
+  workers: Math.min(3, availableParallelism()),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -1,4 +1,4 @@
-export type FaultArea = 'bluetooth' | 'storage' | 'sync' | 'screen' | 'device';
+type FaultArea = 'bluetooth' | 'storage' | 'sync' | 'screen' | 'device';
 
 export interface FaultReporter {
   report(error: unknown, area: FaultArea): void;

@@ -63,17 +63,15 @@ test('review: Exercises suggest a threshold, refuse a duplicate, and keep the se
   await field(page, 'Name').fill('Bench press');
   await expect(text(page, 'You deleted this exercise earlier')).toBeVisible();
   await button(page, 'Save exercise').click();
-  await expect
-    .poll(stored)
-    .toMatchObject([
-      {
-        id: exercises['Bench press'],
-        mvtMs: 0.17,
-        headline: 'peak',
-        includeBodyMass: true,
-        retired: false,
-      },
-    ]);
+  await expect.poll(stored).toMatchObject([
+    {
+      id: exercises['Bench press'],
+      mvtMs: 0.17,
+      headline: 'peak',
+      includeBodyMass: true,
+      retired: false,
+    },
+  ]);
 });
 
 test('access: Exercises and the exercise form', async ({ page }) => {

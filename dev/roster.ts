@@ -4,7 +4,7 @@ import {
   decodeList,
   markDuplicates,
   MOST_BYTES,
-  readList,
+  readRoster,
   refusedList,
   TOO_LARGE,
   type ListReading,
@@ -14,7 +14,7 @@ import type { MassUnit } from '@/domain/units';
 function readFile(path: string, bareUnit?: MassUnit): ListReading {
   if (statSync(path).size > MOST_BYTES) return refusedList(TOO_LARGE);
   const thisYear = new Date().getFullYear();
-  return readList(decodeList(readFileSync(path)), { thisYear, ownUnit: 'kg', bareUnit });
+  return readRoster(decodeList(readFileSync(path)), { thisYear, ownUnit: 'kg', bareUnit });
 }
 
 function describe({ athletes, problems, bareMasses, refusal }: ListReading): object {

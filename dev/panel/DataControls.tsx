@@ -1,7 +1,7 @@
 import { useTransition, type ReactElement } from 'react';
 import { TEST_LOGIN } from '../firebase/project';
 import type { DevHandle } from '../standIns';
-import { Toggle } from './inputs';
+import { PanelSwitch } from './inputs';
 
 export function DataControls({ storage, backend, loadSample }: DevHandle): ReactElement {
   const [loading, startLoading] = useTransition();
@@ -20,7 +20,7 @@ export function DataControls({ storage, backend, loadSample }: DevHandle): React
           {loading ? 'Loading…' : 'Load sample squad'}
         </button>
         <button onClick={erase}>Erase all</button>
-        <Toggle label="Disk full" onChange={storage.setDiskFull} />
+        <PanelSwitch label="Disk full" onChange={storage.setDiskFull} />
       </div>
       {backend ? (
         <p>

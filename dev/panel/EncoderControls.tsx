@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { SCRIPTED } from '../encoder/scriptedEncoder';
 import type { DevHandle } from '../standIns';
-import { Range, Toggle } from './inputs';
+import { Range, PanelSwitch } from './inputs';
 
 export function EncoderControls({ encoder }: DevHandle): ReactElement {
   const [batteryPct, setBatteryPct] = useState(SCRIPTED.batteryPct);
@@ -10,9 +10,9 @@ export function EncoderControls({ encoder }: DevHandle): ReactElement {
     <section>
       <h2>Encoder</h2>
       <div>
-        <Toggle startsOn label="Bluetooth" onChange={encoder.setRadio} />
-        <Toggle startsOn label="Permission" onChange={encoder.setPermission} />
-        <Toggle startsOn label="In range" onChange={encoder.setInRange} />
+        <PanelSwitch startsOn label="Bluetooth" onChange={encoder.setRadio} />
+        <PanelSwitch startsOn label="Permission" onChange={encoder.setPermission} />
+        <PanelSwitch startsOn label="In range" onChange={encoder.setInRange} />
       </div>
       <Range
         label="Battery"

@@ -6,7 +6,7 @@ interface ToggleProps {
   onChange(on: boolean): void;
 }
 
-export function Toggle({ label, startsOn, onChange }: ToggleProps): ReactElement {
+export function PanelSwitch({ label, startsOn, onChange }: ToggleProps): ReactElement {
   return (
     <label>
       <input

@@ -3,12 +3,12 @@ import { min, set, subDays, subHours, subMinutes } from 'date-fns';
 import { seeded } from '../lifts';
 import { seedLogbook } from '../storage/seed';
 import { measuredLift, type Lift } from '../storage/seedLifts';
-import { planSession, WEEKS } from './programme';
-import { ATHLETES, EXERCISES, type LiftKey } from './squad';
+import { ATHLETES, LIFTS, type LiftKey } from './squad';
+import { planSession, WEEKS } from './trainingPlan';
 
 /** Repetitions within 0.01 m/s share one measured lift, which keeps thousands quick to make. */
 function createLifter(key: LiftKey): (mpvMs: number) => Lift {
-  const { rangeM, lowerFirst } = EXERCISES[key];
+  const { rangeM, lowerFirst } = LIFTS[key];
   const measured: Record<number, Lift> = {};
   return (mpvMs) => {
     const step = Math.round(mpvMs * 100);
@@ -23,9 +23,7 @@ export async function loadSampleSquad(
   { now = new Date(), squad = ATHLETES } = {},
 ): Promise<void> {
   const { athletes, exercises } = logbook;
-  const lifters = (Object.keys(EXERCISES) as LiftKey[]).map(
-    (key) => [key, createLifter(key)] as const,
-  );
+  const lifters = (Object.keys(LIFTS) as LiftKey[]).map((key) => [key, createLifter(key)] as const);
 
   for (const [place, athlete] of squad.entries()) {
     // Lets the page draw between athletes.
@@ -35,7 +33,7 @@ export async function loadSampleSquad(
     const draw = seeded(place + 1);
 
     for (const [key, lifter] of lifters) {
-      const { draft, daysAgo } = EXERCISES[key];
+      const { draft, daysAgo } = LIFTS[key];
       if (draft.includeBodyMass && athlete.draft.bodyMassKg === null) continue;
       if (!exercises.list().some(({ name }) => name === draft.name)) exercises.add(draft);
       const sessions = Array.from({ length: WEEKS }, (_, week) => {

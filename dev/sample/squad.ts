@@ -10,7 +10,7 @@ interface SampleExercise {
   lowerFirst: boolean;
 }
 
-export const EXERCISES = {
+export const LIFTS = {
   pullUp: {
     draft: { name: 'Weighted pull-up', mvtMs: 0.22, includeBodyMass: true, headline: 'mean' },
     daysAgo: 4,
@@ -34,7 +34,7 @@ export const EXERCISES = {
   },
 } satisfies Record<string, SampleExercise>;
 
-export type LiftKey = keyof typeof EXERCISES;
+export type LiftKey = keyof typeof LIFTS;
 
 export interface SampleAthlete {
   draft: AthleteDraft;

@@ -19,7 +19,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 }
 
 // React Native's own Animated does no native work until the first press, which suits long lists.
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const EasedPressable = Animated.createAnimatedComponent(Pressable);
 
 /** The base of every control: a thumb-sized target that shows when it is pressed. */
 export function Tappable({
@@ -47,7 +47,7 @@ export function Tappable({
   }
 
   return (
-    <AnimatedPressable
+    <EasedPressable
       role={role}
       disabled={disabled}
       onPress={(event) => {

@@ -2,7 +2,7 @@ import type { Athlete, SessionWithSets } from '../records';
 import { blockStart, countRecentlyActive, latestSessions, totalBlock } from '../roster/activity';
 import { athleteFormSchema, athleteFormValues } from '../roster/athleteForm';
 import { groupsOf, toggleAll } from '../roster/groups';
-import { markDuplicates, readList } from '../roster/import';
+import { markDuplicates, readRoster } from '../roster/import';
 import { viewRoster } from '../roster/view';
 
 const athlete = (id: string, groups: string[], archived = false) =>
@@ -74,7 +74,7 @@ describe('the athlete form', () => {
 
 describe('likely duplicates', () => {
   const listed = (rows: string) =>
-    readList(`Name;Born\n${rows}`, { thisYear: 2027, ownUnit: 'kg' }).athletes;
+    readRoster(`Name;Born\n${rows}`, { thisYear: 2027, ownUnit: 'kg' }).athletes;
   const EXISTING = [
     { name: 'Zoë Sample', birthYear: 1998 },
     { name: 'P1 Test', birthYear: null },

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { unparse } from 'papaparse';
 import { athleteSchema } from '../records';
-import { decodeList, readList, type BareUnit } from '../roster/import';
+import { decodeList, readRoster, type BareUnit } from '../roster/import';
 
 const read = (text: string, setting: { ownUnit?: 'kg' | 'lb'; bareUnit?: BareUnit } = {}) =>
-  readList(text, { thisYear: 2027, ownUnit: 'kg', ...setting });
+  readRoster(text, { thisYear: 2027, ownUnit: 'kg', ...setting });
 
 const facts = (...given: Parameters<typeof read>) =>
   read(...given).athletes.map(({ profile: { name, bodyMassKg, birthYear } }) => [

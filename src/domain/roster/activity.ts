@@ -7,7 +7,7 @@ import {
 } from 'date-fns';
 import type { SessionWithSets } from '../records';
 
-export const RECENT_DAYS = 7;
+export const TRAINED_WITHIN_DAYS = 7;
 export const BLOCK_WEEKS = 12;
 const LATEST_SESSIONS = 3;
 
@@ -24,7 +24,7 @@ export function countRecentlyActive(
   athletes: readonly { lastSessionAt: string | null }[],
   nowMs: number,
 ): number {
-  const since = startOfDay(subDays(nowMs, RECENT_DAYS - 1)).toISOString();
+  const since = startOfDay(subDays(nowMs, TRAINED_WITHIN_DAYS - 1)).toISOString();
   return athletes.filter(({ lastSessionAt }) => lastSessionAt && lastSessionAt >= since).length;
 }
 

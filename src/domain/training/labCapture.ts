@@ -1,6 +1,6 @@
 import type { Measures, Movement, Trace } from '@/kinematics';
 
-/** The spec's distance under which a Lab capture gets a warning. */
+/** A shorter rise is more likely a slack cord than a lift. */
 const WARN_UNDER_M = 0.05;
 
 const NO_MEASURES: Measures = {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { BlockCard } from './BlockCard';
 import { AccentFill, Column, Icon, Row, Tappable, Txt } from '@/components/ui';
-import { countRecentlyActive, RECENT_DAYS } from '@/domain/roster/activity';
+import { countRecentlyActive, TRAINED_WITHIN_DAYS } from '@/domain/roster/activity';
 import type { ListedAthlete } from '@/state/useLogbook';
 import { useNow } from '@/state/useNow';
 import { CORNER, SPACE, useColours } from '@/theme';
@@ -20,7 +20,7 @@ export function SquadCard({ members }: { members: ListedAthlete[] }): ReactEleme
     <Row testID="squad card" style={[styles.card, { backgroundColor: fill }]}>
       <AccentFill />
       <Column grow accessible>
-        <Txt type="capitals" colour="onFillMuted">{`Last ${RECENT_DAYS} days`}</Txt>
+        <Txt type="capitals" colour="onFillMuted">{`Last ${TRAINED_WITHIN_DAYS} days`}</Txt>
         <Txt type="title" colour="onFill" digits>
           {`${countRecentlyActive(members, now)} `}
           <Txt

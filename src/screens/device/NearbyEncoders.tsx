@@ -7,7 +7,7 @@ import type { NearbyEncoder, ScanState } from '@/state/link/scanner';
 import { useColours } from '@/theme';
 
 /** One bar for each level that the signal reaches. */
-const LEVELS = [
+const SIGNAL_GRADES = [
   { fromDbm: -Infinity, name: 'Weak' },
   { fromDbm: -85, name: 'Fair' },
   { fromDbm: -72, name: 'Good' },
@@ -23,9 +23,9 @@ function EncoderRow({
 }): ReactElement {
   const { accent, track } = useColours();
   const { name, rssiDbm } = encoder;
-  const reached = LEVELS.filter(({ fromDbm }) => rssiDbm !== null && rssiDbm >= fromDbm);
+  const reached = SIGNAL_GRADES.filter(({ fromDbm }) => rssiDbm !== null && rssiDbm >= fromDbm);
   const level = reached.at(-1);
-  const bars = LEVELS.map((_, place) => (
+  const bars = SIGNAL_GRADES.map((_, place) => (
     <View
       key={place}
       style={[

@@ -15,7 +15,11 @@ export const NEEDS: Record<NoReadiness | NoNextLoad, string> = {
   zoneTooFast: 'Even the lightest load would be slower than the zone.',
 };
 
-const LEVELS = { normal: 'Normal day', faster: 'Faster than usual', slower: 'Slower than usual' };
+const READINESS_WORDS = {
+  normal: 'Normal day',
+  faster: 'Faster than usual',
+  slower: 'Slower than usual',
+};
 
 export function describeReadiness(
   readiness: Readiness,
@@ -24,7 +28,7 @@ export function describeReadiness(
   const { level, differenceMs, loadKg } = readiness;
   const difference = `${signOf(differenceMs)}${formatVelocity(Math.abs(differenceMs))} m/s`;
   return {
-    title: LEVELS[level],
+    title: READINESS_WORDS[level],
     detail: `${differenceMs ? `${difference} against` : 'Right on'} the profile at ${formatMass(loadKg, unit)}`,
   };
 }

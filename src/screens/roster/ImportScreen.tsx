@@ -6,7 +6,7 @@ import { Button, Field, IconChip, Notice, Page, Panel, Txt, useLeaveGuard } from
 import {
   decodeList,
   MOST_BYTES,
-  readList,
+  readRoster,
   TOO_LARGE,
   type BareUnit,
   type ListReading,
@@ -34,7 +34,7 @@ export function ImportScreen(): ReactElement {
 
   const open = (source: string, text: string, bareUnit?: BareUnit): void => {
     const thisYear = new Date().getFullYear();
-    const reading = readList(text, { thisYear, ownUnit: massUnit, bareUnit });
+    const reading = readRoster(text, { thisYear, ownUnit: massUnit, bareUnit });
     setRefused(reading.refusal ? { source, why: reading.refusal } : null);
     setList(reading.refusal ? null : { source, text, reading });
   };

@@ -5,7 +5,7 @@ import type { Phone } from '@/ports/phone';
 /** Lets a burst of edits travel together. */
 const AFTER_CHANGE_MS = 2000;
 /** How often an open app looks for other phones' changes. */
-const POLL_MS = 60_000;
+const IDLE_SYNC_EVERY_MS = 60_000;
 const FIRST_RETRY_MS = 5000;
 const LONGEST_RETRY_MS = 300_000;
 
@@ -39,7 +39,7 @@ export function startSchedule(needs: ScheduleNeeds): () => void {
   function nextWaitMs(): number {
     if (failures > 0) return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
     if (logbook.sync.pendingCount() > 0) return AFTER_CHANGE_MS;
-    return inFront ? POLL_MS : Infinity;
+    return inFront ? IDLE_SYNC_EVERY_MS : Infinity;
   }
 
   async function run(): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Profile } from '../athleteForm';
 import { wordsOf } from './headings';
-import type { ListedProfile } from './readList';
+import type { ListedProfile } from './readRoster';
 
 type Person = Pick<Profile, 'name' | 'birthYear'>;
 

@@ -1,3 +1,3 @@
 export { markDuplicates, type Candidate } from './duplicates';
-export { readList, refusedList, type BareUnit, type ListReading } from './readList';
+export { readRoster, refusedList, type BareUnit, type ListReading } from './readRoster';
 export { decodeList, MOST_BYTES, TOO_LARGE } from './text';

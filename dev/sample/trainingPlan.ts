@@ -1,7 +1,7 @@
 import { PLATE_STEP } from '@/domain/units';
 import type { Draw } from '../lifts';
 import type { SeedPlan } from '../storage/seed';
-import { EXERCISES, type LiftKey, type SampleAthlete } from './squad';
+import { LIFTS, type LiftKey, type SampleAthlete } from './squad';
 
 export const WEEKS = 12;
 const LOSS_LIMIT_PCT = 20;
@@ -39,7 +39,7 @@ export function planSession(
   week: number,
   draw: Draw,
 ): PlannedSession {
-  const { draft, velocitySpanMs } = EXERCISES[lift];
+  const { draft, velocitySpanMs } = LIFTS[lift];
   const firstKg = athlete.maximaKg[lift];
   const maximumKg = firstKg * (1 + athlete.gain * (week / (WEEKS - 1)) ** 0.85);
   const carriedKg = draft.includeBodyMass ? (athlete.draft.bodyMassKg ?? 0) : 0;

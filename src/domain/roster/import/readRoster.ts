@@ -97,7 +97,7 @@ function readRows(text: string, setting: ListSetting): ListReading {
 }
 
 /** Reads a coach's list of athletes, as saved by a spreadsheet or pasted from anywhere. */
-export function readList(text: string, setting: ListSetting): ListReading {
+export function readRoster(text: string, setting: ListSetting): ListReading {
   try {
     return readRows(text, setting);
   } catch (error) {

@@ -183,6 +183,13 @@ describe('a grind that stalls', () => {
       expect(counted([nudge, nudge, nudge], {}, historyM)).toBe('');
   });
 
+  test('is not made of taking up the slack and the pull after it', () => {
+    const pull = [stroke(-0.5, 1), pause(1), stroke(0.05, 0.4), pause(0.4), stroke(0.45, 1.6)];
+    expect(track(recorded(pull))).toMatchObject([
+      { measures: { distanceM: expect.closeTo(0.45, 2) } },
+    ]);
+  });
+
   test('is not joined across the start of a set', () => {
     const bytes = toFrames(recorded([stalled(0.25)]));
     const { tracker, found } = newTracker();

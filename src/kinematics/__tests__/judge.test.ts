@@ -44,6 +44,13 @@ test.each([
     null,
     'short? short? rep?',
   ],
+  ['a pick-up is in doubt beside one lift too', [bare(0.6), round(0.5)], null, 'rep? rep'],
+  [
+    'many bobs around a single stay in doubt',
+    [0.11, 0.11, 0.4, 0.11, 0.11].map(round),
+    null,
+    'rep? rep? rep rep? rep?',
+  ],
   ['history settles a first lift', [round(0.5)], 0.52, 'rep'],
   [
     'history spots an unrack and a rerack with no lift between',

@@ -59,7 +59,10 @@ export function judgeMovements(
   const verdicts = sorted.map((movement): Verdict => {
     if (rangeM === null) return { stray: null, settled: true };
     const reason = strayReason(movement, rangeM);
-    const isClear = reason !== null || isBeyondDoubt(movement, rangeM);
+    const mayBeBob = rounds.some(
+      (full) => movement.distanceM < LEAST_PARTIAL_SHARE * full.distanceM,
+    );
+    const isClear = reason !== null || (isBeyondDoubt(movement, rangeM) && !mayBeBob);
     return {
       stray: reason && !isOfOtherRange(movement, rangeM) ? reason : null,
       settled: movement.userChoice !== null || (isProven && isClear),

@@ -18,6 +18,10 @@ const GRIND_VELOCITY_MS = 0.35;
 /** A lifter takes longer than this to get set after an unrack, or to move off after a lift. */
 const LONGEST_HITCH_MS = 750;
 
+/** Taking up the slack moves the bar by less than this, and an unrack by under this share of a lift. */
+const SLACK_M = 0.055;
+const UNRACK_SHARE = 0.36;
+
 /** The longest range of a lift that can be ground out: a tall lifter's squat. */
 const LONGEST_GRIND_M = 0.75;
 
@@ -32,12 +36,13 @@ export function resumes(first: Stroke, next: Stroke, { usualM, loweredM }: Range
   if (stallMs > LONGEST_STALL_MS || first.toM - next.fromM > DEEPEST_SAG_M) return false;
   const partsM = [first, next].map(heightOf);
   const isGrind = isSlow(first) && isSlow(next) && Math.max(...partsM) >= MIN_DISTANCE_M;
-  const isHitch = isGrind && stallMs <= LONGEST_HITCH_MS;
+  const isHitch = isGrind && stallMs <= LONGEST_HITCH_MS && heightOf(first) > SLACK_M;
   const totalM = next.toM - first.fromM;
 
   const rangesM = [usualM, loweredM].filter((rangeM) => rangeM !== null);
   if (rangesM.length === 0) {
-    const leastPartM = isHitch ? MIN_DISTANCE_M : HANDLING_M;
+    const mayBeUnrack = heightOf(first) < UNRACK_SHARE * heightOf(next);
+    const leastPartM = isHitch && !mayBeUnrack ? MIN_DISTANCE_M : HANDLING_M;
     return isGrind && Math.min(...partsM) >= leastPartM && totalM < LONGEST_GRIND_M;
   }
   const isWhole = (heightM: number): boolean =>

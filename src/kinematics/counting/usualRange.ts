@@ -26,7 +26,8 @@ interface UsualRange {
 /** The range of a set's repetitions. Consistent movements outrank the athlete's history. */
 export function usualRangeOf(movements: readonly Sorted[], historyM: number | null): UsualRange {
   const group = leadingGroup(movements, historyM);
-  const ownM = group.map(({ distanceM }) => distanceM).sort((a, b) => a - b)[group.length >> 1];
+  const surest = group.some(isRound) ? group.filter(isRound) : group;
+  const ownM = surest.map(({ distanceM }) => distanceM).sort((a, b) => a - b)[surest.length >> 1];
   if (ownM === undefined) return { rangeM: historyM, isProven: false };
 
   const isPair = group.length >= PAIR;

@@ -1,4 +1,4 @@
-import { format, isSameDay, isSameYear, subDays } from 'date-fns';
+import { differenceInDays, format, isSameDay, isSameYear, subDays } from 'date-fns';
 import { shownLoss } from './velocityLoss';
 
 export function formatVelocity(metresPerSecond: number): string {
@@ -25,6 +25,20 @@ export function formatDay(instant: string, now: Date = new Date()): string {
 
 export function formatTimeOfDay(instant: string): string {
   return format(instant, 'HH:mm');
+}
+
+export function formatDayAndTime(instant: string): string {
+  return `${formatDay(instant)}, ${formatTimeOfDay(instant)}`;
+}
+
+/** A date within a sentence. The year is left out while it cannot be mistaken. */
+export function formatDate(instant: string): string {
+  return format(instant, differenceInDays(Date.now(), instant) < 300 ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** "+0.05", "−0.05". */
+export function formatChange(change: number, formatSize: (size: number) => string): string {
+  return (change < 0 ? '−' : '+') + formatSize(Math.abs(change));
 }
 
 /** "1 set", "3 sets". */

@@ -1,5 +1,6 @@
 import type { Cue } from '../cues';
 import { isDiscarded, type RepFacts } from '../deriveSet';
+import { formatVelocity } from '../format';
 import { HEADLINES } from '../headline';
 import type { Exercise } from '../records';
 import { countReps, lossLevel } from '../velocityLoss';
@@ -23,7 +24,7 @@ export interface Call {
 
 /** Judged on the velocity as it is shown, so that sound and screen agree. */
 export function isUnderZone(velocityMs: number, zone: Plan['zone']): boolean {
-  return zone !== null && Number(velocityMs.toFixed(2)) < zone.minMs;
+  return zone !== null && Number(formatVelocity(velocityMs)) < zone.minMs;
 }
 
 /**

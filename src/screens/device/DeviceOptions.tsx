@@ -7,7 +7,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import { ItemRow, RowGroup, SwitchRow, useAsk } from '@/components/ui';
-import { formatDay, formatTimeOfDay } from '@/domain/format';
+import { formatDayAndTime } from '@/domain/format';
 import { useLink } from '@/state/link/useLink';
 import { useServices } from '@/state/services';
 
@@ -59,7 +59,7 @@ export function DeviceOptions({ choosing }: { choosing: boolean }): ReactElement
             <ItemRow
               icon={Clock}
               title="Last connected"
-              value={`${formatDay(device.lastConnectedAt)}, ${formatTimeOfDay(device.lastConnectedAt)}`}
+              value={formatDayAndTime(device.lastConnectedAt)}
             />
           )}
           <ItemRow icon={BluetoothSearching} title="Use another encoder" onPress={chooseAnother} />

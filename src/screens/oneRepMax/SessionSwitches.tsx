@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PointSwitch } from './PointSwitch';
 import { Icon, ItemRow, Row, RowGroup, TickRow } from '@/components/ui';
-import { countOf, formatDay, formatTimeOfDay } from '@/domain/format';
+import { countOf, formatDayAndTime } from '@/domain/format';
 import { countLoads } from '@/domain/strength/points';
 import type { Profile } from '@/state/strength/profile';
 import { SPACE } from '@/theme';
@@ -26,7 +26,7 @@ export function SessionSwitches({
       {profile.sessions.map(({ id, startedAt, on, points }) => (
         <View key={id}>
           <TickRow
-            title={`${formatDay(startedAt)}, ${formatTimeOfDay(startedAt)}`}
+            title={formatDayAndTime(startedAt)}
             detail={`${countOf(points.length, 'set')} at ${countOf(countLoads(points), 'load')}`}
             on={on}
             onChange={(next) => onSwitch(id, next)}

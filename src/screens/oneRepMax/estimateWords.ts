@@ -1,4 +1,4 @@
-import { countOf, formatVelocity } from '@/domain/format';
+import { countOf, formatDate, formatVelocity } from '@/domain/format';
 import type { Mark } from '@/domain/strength/bests';
 import { GOOD_FIT } from '@/domain/strength/line';
 import {
@@ -9,7 +9,6 @@ import {
   type NoEstimate,
 } from '@/domain/strength/oneRepMax';
 import { formatMass, type MassUnit } from '@/domain/units';
-import { formatDate } from '@/screens/progress/words';
 
 export const NO_ESTIMATE: Record<NoEstimate, string> = {
   noSets: 'No set is switched on. An estimate needs at least two different loads.',

@@ -3,10 +3,9 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatDate, signOf } from './words';
 import { TrendChart } from '@/components/charts/TrendChart';
 import { Column, Panel, Row, Tag, Txt, useNarrow } from '@/components/ui';
-import { countOf } from '@/domain/format';
+import { countOf, formatChange, formatDate } from '@/domain/format';
 import type { Dated } from '@/domain/strength/trends';
 
 interface TrendPanelProps {
@@ -55,7 +54,7 @@ export function TrendPanel({
           <Row>
             <Tag
               icon={change > 0 ? TrendingUp : change < 0 ? TrendingDown : Equal}
-              label={`${change ? `${signOf(change)}${formatValue(Math.abs(change))} ${unit}` : 'No change'} since ${formatDate(first.at)}`}
+              label={`${change ? `${formatChange(change, formatValue)} ${unit}` : 'No change'} since ${formatDate(first.at)}`}
             />
           </Row>
           <TrendChart

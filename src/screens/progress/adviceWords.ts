@@ -1,5 +1,4 @@
-import { signOf } from './words';
-import { formatVelocity } from '@/domain/format';
+import { formatChange, formatVelocity } from '@/domain/format';
 import type { NoNextLoad, NoReadiness } from '@/domain/strength/advice';
 import { MOST_JUMP_PCT, type NextLoad } from '@/domain/strength/nextLoad';
 import type { Readiness } from '@/domain/strength/readiness';
@@ -26,7 +25,7 @@ export function describeReadiness(
   unit: MassUnit,
 ): { title: string; detail: string } {
   const { level, differenceMs, loadKg } = readiness;
-  const difference = `${signOf(differenceMs)}${formatVelocity(Math.abs(differenceMs))} m/s`;
+  const difference = `${formatChange(differenceMs, formatVelocity)} m/s`;
   return {
     title: READINESS_WORDS[level],
     detail: `${differenceMs ? `${difference} against` : 'Right on'} the profile at ${formatMass(loadKg, unit)}`,

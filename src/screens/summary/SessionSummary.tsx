@@ -11,7 +11,7 @@ import { SetCard } from './SetCard';
 import { CorrectionSheet } from './corrections/CorrectionSheet';
 import { useSessionNotes } from './useSessionNotes';
 import { Button, Column, FormField, LIST_CONTENT, Page, Section } from '@/components/ui';
-import { formatDay, formatTimeOfDay } from '@/domain/format';
+import { formatDayAndTime } from '@/domain/format';
 import type { SessionWithSets } from '@/domain/records';
 import { totalsOf } from '@/domain/sessionTotals';
 import { headingOf } from '@/state/review/sessionHeading';
@@ -42,7 +42,7 @@ export function SessionSummary({ entry, onGone }: SessionSummaryProps): ReactEle
     <Page
       list
       title={athleteName}
-      subtitle={`${formatDay(session.startedAt)}, ${formatTimeOfDay(session.startedAt)} · ${exerciseName}`}
+      subtitle={`${formatDayAndTime(session.startedAt)} · ${exerciseName}`}
       footer={
         <Button
           icon={Share}

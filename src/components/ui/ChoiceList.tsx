@@ -8,8 +8,15 @@ import { Txt } from './Txt';
 import { searchByName } from '@/domain/search';
 import { SPACE } from '@/theme';
 
+export interface Choice {
+  id: string;
+  name: string;
+  /** A second line, in a list. */
+  detail?: string;
+}
+
 interface ChoiceListProps {
-  choices: readonly { id: string; name: string; detail?: string }[];
+  choices: readonly Choice[];
   chosen: readonly string[];
   onPress: (id: string) => void;
   /** Several can be ticked. */

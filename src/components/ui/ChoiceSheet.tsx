@@ -1,11 +1,6 @@
 import type { ReactElement } from 'react';
-import { ChoiceList } from './ChoiceList';
+import { ChoiceList, type Choice } from './ChoiceList';
 import { Sheet } from './Sheet';
-
-export interface Choice {
-  id: string;
-  name: string;
-}
 
 interface ChoiceSheetProps {
   title: string;

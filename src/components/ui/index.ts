@@ -1,8 +1,9 @@
 export { AccentFill } from './AccentFill';
 export { Blank } from './Blank';
 export { Button } from './Button';
-export { ChoiceList } from './ChoiceList';
-export { ChoiceSheet, type Choice } from './ChoiceSheet';
+export { ChoiceList, type Choice } from './ChoiceList';
+export { ChoiceSheet } from './ChoiceSheet';
+export { ChoiceStrip } from './ChoiceStrip';
 export { Field, Labelled, SearchField } from './Field';
 export { FigureGrid } from './FigureGrid';
 export { FigureTiles } from './FigureTiles';

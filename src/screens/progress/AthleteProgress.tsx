@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { ChoiceStrip } from './ChoiceStrip';
 import { ExerciseProgress } from './ExerciseProgress';
-import { Column, Section } from '@/components/ui';
+import { ChoiceStrip, Column, Section } from '@/components/ui';
 import { readTrained } from '@/state/strength/subject';
 import { useLogbook } from '@/state/useLogbook';
 

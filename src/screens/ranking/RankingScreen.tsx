@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { ChoiceStrip } from '../ChoiceStrip';
 import { NobodyToRank, RankingList } from './RankingList';
-import { Page } from '@/components/ui';
+import { ChoiceStrip, Page } from '@/components/ui';
 import { MissingScreen } from '@/screens/shell/MissingScreen';
 import { readTrained } from '@/state/strength/subject';
 import { useLogbook } from '@/state/useLogbook';

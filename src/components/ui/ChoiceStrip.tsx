@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { Pill, PillStrip, Row } from '@/components/ui';
+import type { Choice } from './ChoiceList';
+import { Row } from './Flex';
+import { Pill, PillStrip } from './Pill';
 
 interface ChoiceStripProps {
   /** Read out for the group; not drawn. */
   label: string;
-  choices: readonly { id: string; name: string }[];
+  choices: readonly Choice[];
   chosenId: string;
   onChoose: (id: string) => void;
 }

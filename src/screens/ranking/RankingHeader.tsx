@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { median } from 'simple-statistics';
-import { ChoiceStrip } from '../ChoiceStrip';
 import { MissingMasses } from './MissingMasses';
 import { EVERYONE, type Ranking } from './useRanking';
-import { Segmented, Spotlight } from '@/components/ui';
+import { ChoiceStrip, Segmented, Spotlight } from '@/components/ui';
 import { countOf } from '@/domain/format';
 import type { Exercise } from '@/domain/records';
 import type { RankBy } from '@/domain/strength/ranking';

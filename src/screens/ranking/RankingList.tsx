@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { PeriodSwitch } from '../PeriodSwitch';
 import { RankingHeader } from './RankingHeader';
 import { RankingRow } from './RankingRow';
 import { useRanking } from './useRanking';
 import { Blank, Column, LIST_CONTENT } from '@/components/ui';
 import type { Exercise } from '@/domain/records';
+import { PeriodSwitch } from '@/screens/progress/PeriodSwitch';
 import { SPACE } from '@/theme';
 
 export function NobodyToRank(): ReactElement {

@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AccentFill, Column, Icon, Row, Tappable, Txt, type Glyph } from '@/components/ui';
 import { useLinkUp } from '@/state/link/useLinkUp';
+import { activeExercises } from '@/state/lookups';
 import { useLogbook } from '@/state/useLogbook';
 import { CORNER, SPACE, useColours } from '@/theme';
 
@@ -47,9 +48,7 @@ const STEPS: Step[] = [
 /** Leads from an empty app to the first set. */
 export function FirstRunCard({ hasAthlete }: { hasAthlete: boolean }): ReactElement {
   const { fill, onFill } = useColours();
-  const hasExercise = useLogbook((logbook) =>
-    logbook.exercises.list().some(({ retired }) => !retired),
-  );
+  const hasExercise = useLogbook(activeExercises).length > 0;
   const done = [hasAthlete, hasExercise, useLinkUp(), false];
   const next = done.indexOf(false);
   const { title, advice, link } = STEPS[next] ?? FIRST_SET;

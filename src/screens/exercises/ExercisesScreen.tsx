@@ -19,13 +19,12 @@ import {
 import { formatVelocity } from '@/domain/format';
 import { HEADLINES } from '@/domain/headline';
 import type { Exercise } from '@/domain/records';
+import { activeExercises } from '@/state/lookups';
 import { useLogbook } from '@/state/useLogbook';
 import { SPACE } from '@/theme';
 
 export function ExercisesScreen(): ReactElement {
-  const exercises = useLogbook((logbook) =>
-    logbook.exercises.list().filter(({ retired }) => !retired),
-  );
+  const exercises = useLogbook(activeExercises);
   const add = (
     <Button label="Add exercise" icon={Plus} onPress={() => router.navigate('/exercise-form')} />
   );

@@ -11,6 +11,7 @@ import { countOf, formatDay } from '@/domain/format';
 import type { RangeScope, Survey } from '@/state/export/survey';
 import { useExport } from '@/state/export/useExport';
 import { useSurvey } from '@/state/export/useSurvey';
+import { hasSessions } from '@/state/lookups';
 import { useLogbook } from '@/state/useLogbook';
 import { useSettings } from '@/state/useSettings';
 
@@ -52,13 +53,13 @@ export function ExportScreen({
   const { csvDialect: dialect } = useSettings();
   const survey = useSurvey(scope);
   const { status, start, cancel, dismiss } = useExport();
-  const nothingRecorded = useLogbook((logbook) => logbook.sessions.scan().next().done);
+  const anySession = useLogbook(hasSessions);
   const choose = (change: Partial<Choices>): void => {
     setChoices({ ...choices, ...change });
     dismiss();
   };
 
-  if (nothingRecorded) {
+  if (!anySession) {
     return (
       <Page title="Export">
         <Blank

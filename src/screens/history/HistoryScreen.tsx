@@ -8,6 +8,7 @@ import { EncoderPill } from '../device/EncoderPill';
 import { FilterPill } from './FilterPill';
 import { SessionList } from './SessionList';
 import { Blank, Button, Page, Row, SquareButton } from '@/components/ui';
+import { hasSessions } from '@/state/lookups';
 import { useLogbook } from '@/state/useLogbook';
 import { SPACE } from '@/theme';
 
@@ -20,7 +21,7 @@ export function HistoryScreen({ athleteId, exerciseId }: HistoryFilter): ReactEl
   const { athlete, exercise, anySession } = useLogbook((logbook) => ({
     athlete: athleteId ? logbook.athletes.get(athleteId) : null,
     exercise: exerciseId ? logbook.exercises.get(exerciseId) : null,
-    anySession: !logbook.sessions.scan().next().done,
+    anySession: hasSessions(logbook),
   }));
 
   const filter = { athleteId: athlete?.id, exerciseId: exercise?.id };

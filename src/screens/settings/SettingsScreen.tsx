@@ -16,6 +16,7 @@ import { AccountSection } from '@/screens/account/AccountSection';
 import { EncoderPill } from '@/screens/device/EncoderPill';
 import { PHASES } from '@/screens/device/linkWords';
 import { useLink } from '@/state/link/useLink';
+import { activeExercises } from '@/state/lookups';
 import { useServices } from '@/state/services';
 import { useLogbook } from '@/state/useLogbook';
 import { useSettings } from '@/state/useSettings';
@@ -29,9 +30,7 @@ export function SettingsScreen(): ReactElement {
   const { logbook, phone } = useServices();
   const { defaultRestSec, massUnit } = useSettings();
   const { phase } = useLink();
-  const exerciseCount = useLogbook(
-    ({ exercises }) => exercises.list().filter(({ retired }) => !retired).length,
-  );
+  const exerciseCount = useLogbook(activeExercises).length;
 
   return (
     <Page tab title="Settings" actions={<EncoderPill />}>

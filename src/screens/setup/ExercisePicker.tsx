@@ -4,6 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { SetupControl } from './useSetupForm';
 import { Button, ChoiceList, PickerField, Sheet } from '@/components/ui';
+import { activeExercises } from '@/state/lookups';
 import { useLogbook } from '@/state/useLogbook';
 
 interface ExercisePickerProps {
@@ -13,9 +14,7 @@ interface ExercisePickerProps {
 
 export function ExercisePicker({ control, onChoose }: ExercisePickerProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'exerciseId' });
-  const exercises = useLogbook((logbook) =>
-    logbook.exercises.list().filter(({ retired }) => !retired),
-  );
+  const exercises = useLogbook(activeExercises);
   const [picking, setPicking] = useState(false);
 
   // On the way back from the exercise form, the one that was not listed before is the new one.

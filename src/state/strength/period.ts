@@ -1,3 +1,4 @@
+import { hasSessions, lastSession } from '../lookups';
 import type { Logbook, SessionFilter } from '@/data/api';
 import { weeksBefore } from '@/domain/strength/recent';
 
@@ -8,9 +9,9 @@ export interface Period {
 }
 
 /** The weeks that end with the latest session, so that a break in training empties no chart. */
-export function readPeriod({ sessions }: Logbook, filter: SessionFilter, weeks: number): Period {
-  const latest = sessions.scan(filter).next().value;
+export function readPeriod(logbook: Logbook, filter: SessionFilter, weeks: number): Period {
+  const latest = lastSession(logbook, filter);
   if (!latest || weeks === Infinity) return { hasOlder: false };
   const from = weeksBefore(latest.session.startedAt, weeks);
-  return { from, hasOlder: !sessions.scan({ ...filter, to: from }).next().done };
+  return { from, hasOlder: hasSessions(logbook, { ...filter, to: from }) };
 }

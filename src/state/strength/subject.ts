@@ -1,3 +1,4 @@
+import { hasSessions, lastSession } from '../lookups';
 import type { Logbook } from '@/data/api';
 import type { Exercise } from '@/domain/records';
 
@@ -12,14 +13,12 @@ export function readTrained(
   logbook: Logbook,
   { athleteId, exerciseId }: Partial<Subject>,
 ): { exercises: Exercise[]; shown: Exercise | undefined } {
-  const { athletes, sessions } = logbook;
   const isTrained = (id: string): boolean =>
     athleteId
-      ? athletes.exerciseIds(athleteId).includes(id)
-      : !sessions.scan({ exerciseId: id }).next().done;
+      ? logbook.athletes.exerciseIds(athleteId).includes(id)
+      : hasSessions(logbook, { exerciseId: id });
   const exercises = logbook.exercises.list().filter(({ id }) => id === exerciseId || isTrained(id));
   const find = (wanted?: string): Exercise | undefined => exercises.find(({ id }) => id === wanted);
-  const shown =
-    find(exerciseId) ?? find(sessions.scan({ athleteId }).next().value?.session.exerciseId);
+  const shown = find(exerciseId) ?? find(lastSession(logbook, { athleteId })?.session.exerciseId);
   return { exercises, shown };
 }

@@ -1,15 +1,10 @@
 import { median } from 'simple-statistics';
-import type { Logbook, SessionFilter } from '@/data/api';
-import type { SessionWithSets } from '@/domain/records';
+import { lastSession } from '../lookups';
+import type { Logbook } from '@/data/api';
 import type { Workout } from '@/domain/training/workout';
 
 /** Enough sets to outvote an odd one, and few enough to follow a change of technique. */
 const SETS_FOR_RANGE = 9;
-
-export function lastSession(logbook: Logbook, filter: SessionFilter): SessionWithSets | null {
-  for (const entry of logbook.sessions.scan(filter)) return entry;
-  return null;
-}
 
 /** The load with which the athlete last began this exercise. */
 export function lastOpeningLoadKg(

@@ -1,11 +1,12 @@
-import { lastOpeningLoadKg, lastSession } from './pastSessions';
+import { activeExercises, lastSession } from '../lookups';
+import { lastOpeningLoadKg } from './pastSessions';
 import type { Logbook } from '@/data/api';
 import { loadText } from '@/domain/fields';
 import { planText, type SetupText } from '@/domain/training/setupForm';
 
 /** The first athlete's last exercise if it is still listed, or else the only one there is. */
 function usualExerciseId(logbook: Logbook, athleteId: string | undefined): string {
-  const listed = logbook.exercises.list().filter(({ retired }) => !retired);
+  const listed = activeExercises(logbook);
   const lastId = athleteId && lastSession(logbook, { athleteId })?.session.exerciseId;
   return listed.find(({ id }) => id === lastId || listed.length === 1)?.id ?? '';
 }

@@ -6,7 +6,6 @@ import { PickerField, Pill, Row, Sheet } from '@/components/ui';
 import { RANGE_PRESETS, sameRange, withEnd, type DayRange } from '@/domain/dayRange';
 import { FilterPill } from '@/screens/history/FilterPill';
 import type { RangeScope } from '@/state/export/survey';
-import { useLogbook } from '@/state/useLogbook';
 import { SPACE } from '@/theme';
 
 const ENDS = [
@@ -25,8 +24,6 @@ export function RangeChoices({ scope, onChange }: RangeChoicesProps): ReactEleme
   const { fontScale } = useWindowDimensions();
   const [today] = useState(startOfToday);
   const [picking, setPicking] = useState<(typeof ENDS)[number] | null>(null);
-  const athlete = useLogbook(({ athletes }) => (athleteId ? athletes.get(athleteId) : null));
-  const exercise = useLogbook(({ exercises }) => (exerciseId ? exercises.get(exerciseId) : null));
   const chooseDays = (chosen: DayRange): void => {
     onChange({ ...scope, days: chosen });
     setPicking(null);
@@ -37,12 +34,12 @@ export function RangeChoices({ scope, onChange }: RangeChoicesProps): ReactEleme
       <Row wrap gap="s">
         <FilterPill
           of="athletes"
-          chosen={athlete}
+          chosenId={athleteId}
           onChange={(id) => onChange({ ...scope, athleteId: id })}
         />
         <FilterPill
           of="exercises"
-          chosen={exercise}
+          chosenId={exerciseId}
           onChange={(id) => onChange({ ...scope, exerciseId: id })}
         />
       </Row>

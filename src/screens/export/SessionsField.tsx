@@ -15,12 +15,10 @@ import { countOf, formatDay, formatTimeOfDay } from '@/domain/format';
 import type { SessionWithSets } from '@/domain/records';
 import { toggleAll } from '@/domain/roster/groups';
 import { FilterPill } from '@/screens/history/FilterPill';
-import { lazyRows } from '@/state/review/historyRows';
 import { headingOf } from '@/state/review/sessionHeading';
+import { useHistoryRows } from '@/state/review/useHistoryRows';
 import { useLogbook } from '@/state/useLogbook';
 import { SPACE } from '@/theme';
-
-const PAGE_SIZE = 20;
 
 interface SessionsFieldProps {
   /** Whose sessions the list shows at first. */
@@ -58,14 +56,11 @@ export function SessionsField(props: SessionsFieldProps): ReactElement {
 
 function SessionTicks({ athleteId: firstId, chosen, onChange }: SessionsFieldProps): ReactElement {
   const [athleteId, setAthleteId] = useState(firstId);
-  const athlete = useLogbook(({ athletes }) => (athleteId ? athletes.get(athleteId) : null));
-  const [wanted, setWanted] = useState(PAGE_SIZE);
-  const firstRows = useLogbook((logbook) => lazyRows(logbook.sessions.scan({ athleteId })));
-  const rows = firstRows(wanted);
+  const { rows, readMore } = useHistoryRows(athleteId);
   return (
     <>
       <Row style={styles.filter}>
-        <FilterPill of="athletes" chosen={athlete} onChange={setAthleteId} />
+        <FilterPill of="athletes" chosenId={athleteId} onChange={setAthleteId} />
       </Row>
       <FlatList
         data={rows}
@@ -73,7 +68,7 @@ function SessionTicks({ athleteId: firstId, chosen, onChange }: SessionsFieldPro
         keyExtractor={({ entry }) => entry.session.id}
         windowSize={5}
         contentContainerStyle={styles.list}
-        onEndReached={() => setWanted(rows.length + PAGE_SIZE)}
+        onEndReached={readMore}
         ListEmptyComponent={<Txt colour="muted">This athlete has no sessions yet.</Txt>}
         renderItem={({ item: { entry, opensDay } }) => (
           <Section label={opensDay ? formatDay(entry.session.startedAt) : undefined}>

@@ -13,14 +13,15 @@ const ALL = '*';
 
 interface FilterPillProps {
   of: keyof typeof WORDS;
-  chosen: { id: string; name: string } | null;
+  chosenId: string | undefined;
   onChange: (id: string | undefined) => void;
 }
 
 /** Narrows a list of sessions to one athlete or one exercise. */
-export function FilterPill({ of, chosen, onChange }: FilterPillProps): ReactElement {
+export function FilterPill({ of, chosenId, onChange }: FilterPillProps): ReactElement {
   const [open, setOpen] = useState(false);
   const { title, all } = WORDS[of];
+  const chosen = useLogbook((logbook) => (chosenId ? logbook[of].get(chosenId) : null));
   const records = useLogbook((logbook) => (open ? logbook[of].list() : []));
   const label = chosen?.name ?? all;
   return (

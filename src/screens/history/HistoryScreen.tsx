@@ -59,12 +59,12 @@ export function HistoryScreen({ athleteId, exerciseId }: HistoryFilter): ReactEl
       <Row wrap gap="s" style={styles.filters}>
         <FilterPill
           of="athletes"
-          chosen={athlete}
+          chosenId={athleteId}
           onChange={(id) => setFilter({ athleteId: id })}
         />
         <FilterPill
           of="exercises"
-          chosen={exercise}
+          chosenId={exerciseId}
           onChange={(id) => setFilter({ exerciseId: id })}
         />
       </Row>

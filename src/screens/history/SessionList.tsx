@@ -1,15 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SessionCard } from './SessionCard';
 import { LIST_CONTENT, Section } from '@/components/ui';
 import { formatDay } from '@/domain/format';
-import { lazyRows } from '@/state/review/historyRows';
-import { useLogbook } from '@/state/useLogbook';
+import { useHistoryRows } from '@/state/review/useHistoryRows';
 import { useNow } from '@/state/useNow';
 import { SPACE } from '@/theme';
 
-const PAGE_SIZE = 20;
 const MINUTE_MS = 60_000;
 
 interface SessionListProps {
@@ -20,12 +18,8 @@ interface SessionListProps {
 
 /** Sessions under their days, newest first. Older ones are read as the list is scrolled. */
 export function SessionList({ athleteId, exerciseId, empty }: SessionListProps): ReactElement {
-  const [wanted, setWanted] = useState(PAGE_SIZE);
   const now = useNow(MINUTE_MS);
-  const firstRows = useLogbook((logbook) =>
-    lazyRows(logbook.sessions.scan({ athleteId, exerciseId })),
-  );
-  const rows = firstRows(wanted);
+  const { rows, readMore } = useHistoryRows(athleteId, exerciseId);
 
   return (
     <FlashList
@@ -36,7 +30,7 @@ export function SessionList({ athleteId, exerciseId, empty }: SessionListProps):
       contentContainerStyle={LIST_CONTENT}
       ListEmptyComponent={empty}
       onEndReachedThreshold={1}
-      onEndReached={() => setWanted(rows.length + PAGE_SIZE)}
+      onEndReached={readMore}
       renderItem={({ item: { entry, opensDay } }) => (
         <View style={styles.row}>
           <Section label={opensDay ? formatDay(entry.session.startedAt, new Date(now)) : undefined}>

@@ -6,6 +6,7 @@ import {
   subWeeks,
 } from 'date-fns';
 import type { SessionWithSets } from '../records';
+import { totalReps } from '../sessionTotals';
 
 export const TRAINED_WITHIN_DAYS = 7;
 export const BLOCK_WEEKS = 12;
@@ -38,7 +39,7 @@ export function totalBlock(entries: Iterable<SessionWithSets>, start: string): T
   const block = { sessions: 0, sets: 0, reps: 0, repsByWeek: Array<number>(BLOCK_WEEKS).fill(0) };
   for (const { session, sets } of entries) {
     const week = Math.min(differenceInCalendarISOWeeks(session.startedAt, start), BLOCK_WEEKS - 1);
-    const reps = sets.reduce((sum, set) => sum + set.repCount, 0);
+    const reps = totalReps(sets);
     block.sessions += 1;
     block.sets += sets.length;
     block.reps += reps;

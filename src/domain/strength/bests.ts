@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { HEADLINES } from '../headline';
 import type { Exercise, LiftSet } from '../records';
-import { hundredths, loadKey, wasLifted } from './points';
+import { wasLifted } from '../sessionTotals';
+import { hundredths, loadKey } from './points';
 
 const markSchema = z.object({
   sessionId: z.string(),

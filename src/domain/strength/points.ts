@@ -1,6 +1,7 @@
 import { formatVelocity } from '../format';
 import { HEADLINES } from '../headline';
-import type { Exercise, LiftSet, SessionWithSets } from '../records';
+import type { Exercise, SessionWithSets } from '../records';
+import { wasLifted } from '../sessionTotals';
 
 /** A set's load and the velocity of its best repetition. */
 export interface Point {
@@ -9,8 +10,6 @@ export interface Point {
   movingMassKg: number;
   velocityMs: number;
 }
-
-export const wasLifted = (set: LiftSet): boolean => set.repCount > 0;
 
 export function pointsOf(
   sessions: readonly SessionWithSets[],

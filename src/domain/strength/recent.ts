@@ -1,7 +1,8 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 import type { SessionWithSets } from '../records';
+import { wasLifted } from '../sessionTotals';
 import { ENOUGH_LOADS } from './line';
-import { countLoads, pointsOf, wasLifted } from './points';
+import { countLoads, pointsOf } from './points';
 
 /** Sessions within this many weeks may share one line. */
 const PROFILE_WEEKS = 4;

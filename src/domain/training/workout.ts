@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { liftSetSchema, sessionSchema, type Session } from '../records';
+import { liftSetSchema, sessionSchema, type LiftSet, type Session } from '../records';
 
 /** After a longer break, lifting belongs to another visit to the gym, and so to a new session. */
 const SAME_VISIT_MS = 3 * 60 * 60 * 1000;
@@ -121,6 +121,11 @@ export function forNewVisit(workout: Workout): Workout {
 
 export function sessionIdsOf(lifters: readonly Lifter[]): string[] {
   return lifters.flatMap(({ session }) => session?.id ?? []);
+}
+
+/** A lifter's stored sets, without the one in progress and any that may be someone else's. */
+export function ownFinishedSets(workout: Workout, sets: readonly LiftSet[]): LiftSet[] {
+  return sets.filter(({ id }) => id !== workout.set?.id && !workout.unclaimedSetIds.includes(id));
 }
 
 /** When the next lifter's rest is over. Null during a set, and for one who has yet to lift. */

@@ -14,6 +14,7 @@ import {
 import { countOf, formatDay, formatTimeOfDay } from '@/domain/format';
 import type { SessionWithSets } from '@/domain/records';
 import { toggleAll } from '@/domain/roster/groups';
+import { totalReps } from '@/domain/sessionTotals';
 import { FilterPill } from '@/screens/history/FilterPill';
 import { headingOf } from '@/state/review/sessionHeading';
 import { useHistoryRows } from '@/state/review/useHistoryRows';
@@ -92,10 +93,7 @@ interface SessionTickProps {
 
 function SessionTick({ entry: { session, sets }, ...tick }: SessionTickProps): ReactElement {
   const { athleteName, exerciseName } = useLogbook((logbook) => headingOf(logbook, session));
-  const reps = countOf(
-    sets.reduce((count, set) => count + set.repCount, 0),
-    'rep',
-  );
+  const reps = countOf(totalReps(sets), 'rep');
   return (
     <Panel style={styles.card}>
       <TickRow

@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sum } from 'simple-statistics';
 import { SessionCard } from '../history/SessionCard';
 import { MissingScreen } from '../shell/MissingScreen';
 import { StorageNotice } from '../shell/StorageNotice';
 import { Button, Column, LIST_CONTENT, Page, Section, Spotlight } from '@/components/ui';
 import { countOf, formatDay } from '@/domain/format';
+import { totalReps } from '@/domain/sessionTotals';
 import { headingOf } from '@/state/review/sessionHeading';
 import { useLogbook } from '@/state/useLogbook';
 import { SPACE } from '@/theme';
@@ -56,7 +56,7 @@ export function GroupSummaryScreen({
             <StorageNotice />
             <Spotlight
               label="Repetitions"
-              value={String(sum(sets.map(({ repCount }) => repCount)))}
+              value={String(totalReps(sets))}
               detail={`${countOf(sets.length, 'set')} by ${countOf(lifters.length, 'athlete')}`}
             />
             <Button

@@ -10,6 +10,7 @@ import { SetFigures } from './SetFigures';
 import { Button, Column, Panel, Row, SquareButton, Tag, Txt } from '@/components/ui';
 import { countOf } from '@/domain/format';
 import type { Exercise, LiftSet } from '@/domain/records';
+import { wasLifted } from '@/domain/sessionTotals';
 import { meanVelocity, reviewReps } from '@/domain/setReview';
 import { formatMass } from '@/domain/units';
 import { useLogbook } from '@/state/useLogbook';
@@ -54,7 +55,7 @@ export function SetCard({ set, foldable, onCorrect, ...table }: SetCardProps): R
         </Column>
         <SquareButton icon={Pencil} label={`Correct set ${set.index}`} onPress={onCorrect} />
       </Row>
-      {set.repCount > 0 && (
+      {wasLifted(set) && (
         <SetFigures set={set} headline={headline} meanVelocityMs={meanVelocity(reviewed)} />
       )}
       {set.stoppedByLimit && (

@@ -2,9 +2,10 @@ import { readBests } from './bests';
 import type { Subject } from './subject';
 import type { Logbook } from '@/data/api';
 import type { SessionWithSets } from '@/domain/records';
+import { wasLifted } from '@/domain/sessionTotals';
 import { heaviestOf, type Mark } from '@/domain/strength/bests';
 import { estimateOneRepMax, type Estimate, type NoEstimate } from '@/domain/strength/oneRepMax';
-import { pointsOf, wasLifted, type Point } from '@/domain/strength/points';
+import { pointsOf, type Point } from '@/domain/strength/points';
 import { defaultChoice } from '@/domain/strength/recent';
 
 /** What the user changed on the 1RM screen. */

@@ -1,7 +1,8 @@
 import { median } from 'simple-statistics';
 import { lastSession } from '../lookups';
 import type { Logbook } from '@/data/api';
-import type { Workout } from '@/domain/training/workout';
+import { wasLifted } from '@/domain/sessionTotals';
+import { ownFinishedSets, type Workout } from '@/domain/training/workout';
 
 /** Enough sets to outvote an odd one, and few enough to follow a change of technique. */
 const SETS_FOR_RANGE = 9;
@@ -18,10 +19,9 @@ export function lastOpeningLoadKg(
 /** How far the bar travelled in the first lifter's recent sets of the workout's exercise. */
 export function recentRangeM(logbook: Logbook, workout: Workout): number | null {
   const filter = { athleteId: workout.lifters[0].athleteId, exerciseId: workout.plan.exerciseId };
-  const leftOut = [workout.set?.id, ...workout.unclaimedSetIds];
   const ranges: number[] = [];
   for (const { sets } of logbook.sessions.scan(filter)) {
-    const lifted = sets.filter((set) => set.repCount > 0 && !leftOut.includes(set.id));
+    const lifted = ownFinishedSets(workout, sets).filter(wasLifted);
     ranges.push(...lifted.map((set) => set.rangeM));
     if (ranges.length >= SETS_FOR_RANGE) break;
   }

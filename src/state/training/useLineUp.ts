@@ -1,7 +1,7 @@
 import { useLogbook } from '../useLogbook';
 import type { Logbook } from '@/data/api';
 import type { Exercise, LiftSet } from '@/domain/records';
-import type { Lifter, Workout } from '@/domain/training/workout';
+import { ownFinishedSets, type Lifter, type Workout } from '@/domain/training/workout';
 
 export interface Turn extends Lifter {
   name: string;
@@ -17,13 +17,12 @@ interface LineUp {
 }
 
 function lineUpOf(logbook: Logbook, workout: Workout): LineUp {
-  const notTheirs = [workout.set?.id, ...workout.unclaimedSetIds];
   const turnOf = (lifter: Lifter): Turn => {
     const stored = lifter.session && logbook.sessions.get(lifter.session.id);
     return {
       ...lifter,
       name: logbook.athletes.get(lifter.athleteId)?.name ?? '',
-      sets: stored?.sets.filter(({ id }) => !notTheirs.includes(id)) ?? [],
+      sets: ownFinishedSets(workout, stored?.sets ?? []),
     };
   };
   const exercise = logbook.exercises.get(workout.plan.exerciseId);

@@ -6,6 +6,7 @@ import { Column, Icon, Panel, Row, Txt } from '@/components/ui';
 import { formatLoss, formatVelocity } from '@/domain/format';
 import { HEADLINES } from '@/domain/headline';
 import type { Exercise } from '@/domain/records';
+import { wasLifted } from '@/domain/sessionTotals';
 import { formatMass } from '@/domain/units';
 import { lossLevel } from '@/domain/velocityLoss';
 import type { Turn } from '@/state/training/useLineUp';
@@ -27,7 +28,7 @@ export function LastSet({ turns, headline, lossLimitPct }: LastSetProps): ReactE
   if (!latest) return null;
 
   const { name, set } = latest;
-  const counted = set.repCount > 0;
+  const counted = wasLifted(set);
   const figures: { label: string; value: string; colour?: ColourRole }[] = [
     { label: 'Reps', value: String(set.repCount) },
     { label: 'Best, m/s', value: counted ? formatVelocity(set[HEADLINES[headline].ofSet]) : '–' },

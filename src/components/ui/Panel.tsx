@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { AccentFill } from './AccentFill';
 import { Tappable } from './Tappable';
 import { CORNER, SPACE, useColours } from '@/theme';
 
@@ -19,6 +20,18 @@ export function Panel({ onPress, style, ...view }: PanelProps): ReactElement {
   );
 }
 
+/** A card in the accent gradient. Draw on it in the onFill colours. */
+export function AccentPanel({ style, children, ...view }: ViewProps): ReactElement {
+  const { fill } = useColours();
+  return (
+    <View style={[styles.panel, styles.accent, { backgroundColor: fill }, style]} {...view}>
+      <AccentFill />
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   panel: { padding: SPACE.l, gap: SPACE.m, borderRadius: CORNER.card },
+  accent: { padding: SPACE.gutter, overflow: 'hidden' },
 });

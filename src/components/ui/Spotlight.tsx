@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AccentFill } from './AccentFill';
+import { AccentPanel } from './Panel';
 import { Txt } from './Txt';
-import { CORNER, SPACE, useColours } from '@/theme';
 
 interface SpotlightProps {
   label: string;
@@ -23,10 +22,8 @@ export function Spotlight({
   children,
   testID,
 }: SpotlightProps): ReactElement {
-  const { fill } = useColours();
   return (
-    <View testID={testID} style={[styles.card, { backgroundColor: fill }]}>
-      <AccentFill />
+    <AccentPanel testID={testID}>
       <View accessible>
         <Txt type="capitals" colour="onFillMuted">
           {label}
@@ -40,11 +37,10 @@ export function Spotlight({
         {detail ? <Txt colour="onFillMuted">{detail}</Txt> : null}
       </View>
       {children}
-    </View>
+    </AccentPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACE.gutter, gap: SPACE.m, borderRadius: CORNER.card, overflow: 'hidden' },
   unit: { letterSpacing: 0 },
 });

@@ -1,4 +1,3 @@
-export { AccentFill } from './AccentFill';
 export { Blank } from './Blank';
 export { Button } from './Button';
 export { ChoiceList, type Choice } from './ChoiceList';
@@ -16,7 +15,7 @@ export { ItemRow, SwitchRow, TickRow } from './ItemRow';
 export { Meter } from './Meter';
 export { Notice } from './Notice';
 export { LIST_CONTENT, Page } from './Page';
-export { Panel } from './Panel';
+export { AccentPanel, Panel } from './Panel';
 export { PickerField } from './PickerField';
 export { Pill, PillStrip, Tag } from './Pill';
 export { Questions, useAsk } from './Questions';

@@ -7,7 +7,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AccentFill, Column, Icon, Row, Tappable, Txt, type Glyph } from '@/components/ui';
+import { AccentPanel, Column, Icon, Row, Tappable, Txt, type Glyph } from '@/components/ui';
 import { useLinkUp } from '@/state/link/useLinkUp';
 import { activeExercises } from '@/state/lookups';
 import { useLogbook } from '@/state/useLogbook';
@@ -47,15 +47,14 @@ const STEPS: Step[] = [
 
 /** Leads from an empty app to the first set. */
 export function FirstRunCard({ hasAthlete }: { hasAthlete: boolean }): ReactElement {
-  const { fill, onFill } = useColours();
+  const { onFill } = useColours();
   const hasExercise = useLogbook(activeExercises).length > 0;
   const done = [hasAthlete, hasExercise, useLinkUp(), false];
   const next = done.indexOf(false);
   const { title, advice, link } = STEPS[next] ?? FIRST_SET;
 
   return (
-    <Column testID="first run" gap="l" style={[styles.card, { backgroundColor: fill }]}>
-      <AccentFill />
+    <AccentPanel testID="first run" style={styles.card}>
       <Column gap="xs">
         <Txt type="capitals" colour="onFillMuted">
           {`Step ${next + 1} of ${STEPS.length}`}
@@ -83,7 +82,7 @@ export function FirstRunCard({ hasAthlete }: { hasAthlete: boolean }): ReactElem
           <Icon icon={ChevronRight} colour="fillEnd" size={18} />
         </Tappable>
       )}
-    </Column>
+    </AccentPanel>
   );
 }
 
@@ -113,7 +112,7 @@ function StepMark({ step, done, current }: StepMarkProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACE.gutter, borderRadius: CORNER.card, overflow: 'hidden' },
+  card: { gap: SPACE.l },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,7 +3,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { BlockCard } from './BlockCard';
-import { AccentFill, Column, Icon, Row, Tappable, Txt } from '@/components/ui';
+import { AccentPanel, Column, Icon, Tappable, Txt } from '@/components/ui';
 import { countRecentlyActive, TRAINED_WITHIN_DAYS } from '@/domain/roster/activity';
 import type { ListedAthlete } from '@/state/useLogbook';
 import { useNow } from '@/state/useNow';
@@ -11,14 +11,13 @@ import { CORNER, SPACE, useColours } from '@/theme';
 
 /** How many of a squad are training. Someone who trains alone sees their own weeks instead. */
 export function SquadCard({ members }: { members: ListedAthlete[] }): ReactElement | null {
-  const { fill, onFillWash } = useColours();
+  const { onFillWash } = useColours();
   const now = useNow(60_000);
   const [first, second] = members;
   if (!first) return null;
   if (!second) return <BlockCard athleteId={first.id} />;
   return (
-    <Row testID="squad card" style={[styles.card, { backgroundColor: fill }]}>
-      <AccentFill />
+    <AccentPanel testID="squad card" style={styles.card}>
       <Column grow accessible>
         <Txt type="capitals" colour="onFillMuted">{`Last ${TRAINED_WITHIN_DAYS} days`}</Txt>
         <Txt type="title" colour="onFill" digits>
@@ -40,17 +39,12 @@ export function SquadCard({ members }: { members: ListedAthlete[] }): ReactEleme
           Ranking
         </Txt>
       </Tappable>
-    </Row>
+    </AccentPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    padding: SPACE.l,
-    paddingLeft: SPACE.gutter,
-    borderRadius: CORNER.card,
-    overflow: 'hidden',
-  },
+  card: { flexDirection: 'row', alignItems: 'center', padding: SPACE.l, paddingLeft: SPACE.gutter },
   words: { letterSpacing: 0 },
   ranking: { alignItems: 'center', gap: 2, padding: SPACE.m, borderRadius: CORNER.control },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
-import { AccentFill, Txt } from '@/components/ui';
+import { AccentPanel, Txt } from '@/components/ui';
 import { formatHundredths, readingMs, type Stopwatch } from '@/domain/stopwatch';
 import { useNow } from '@/state/useNow';
-import { CORNER, SPACE, useColours } from '@/theme';
+import { SPACE, useColours } from '@/theme';
 
 const REDRAW_MS = 47;
 const SIZE = { shareOfHeight: 0.32, min: 176, max: 340 };
@@ -21,7 +21,6 @@ const TICKS = Array.from({ length: 60 }, (_, second) => {
 });
 
 export function Dial({ watch, running }: { watch: Stopwatch; running: boolean }): ReactElement {
-  const { fill } = useColours();
   const { height } = useWindowDimensions();
   const size = Math.min(SIZE.max, Math.max(SIZE.min, height * SIZE.shareOfHeight));
   const totalMs = readingMs(watch, useNow(REDRAW_MS, running));
@@ -31,8 +30,7 @@ export function Dial({ watch, running }: { watch: Stopwatch; running: boolean })
   const stopped = totalMs === 0 ? 'Ready' : 'Paused';
 
   return (
-    <View style={[styles.card, { backgroundColor: fill }]}>
-      <AccentFill />
+    <AccentPanel style={styles.card}>
       <Ticks size={size} lit={totalMs === 0 ? 0 : (Math.floor(totalMs / 1000) % 60) + 1} />
       <View accessible role="timer" style={[StyleSheet.absoluteFill, styles.face]}>
         <Txt type="capitals" colour="onFillMuted" allowFontScaling={false}>
@@ -52,7 +50,7 @@ export function Dial({ watch, running }: { watch: Stopwatch; running: boolean })
           {lastSplitMs !== undefined && ` · ${formatHundredths(totalMs - lastSplitMs)}`}
         </Txt>
       </View>
-    </View>
+    </AccentPanel>
   );
 }
 
@@ -70,6 +68,6 @@ function Ticks({ size, lit }: { size: number; lit: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', padding: SPACE.l, borderRadius: CORNER.card, overflow: 'hidden' },
+  card: { alignItems: 'center', padding: SPACE.l },
   face: { alignItems: 'center', justifyContent: 'center' },
 });

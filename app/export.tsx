@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ExportScreen } from '@/screens/export/ExportScreen';
+import { idsIn } from '@/screens/shell/idsIn';
 
 export default function ExportRoute(): ReactElement {
   const { sessionIds, athleteId, exerciseId } = useLocalSearchParams<{
@@ -9,10 +10,6 @@ export default function ExportRoute(): ReactElement {
     exerciseId?: string;
   }>();
   return (
-    <ExportScreen
-      sessionIds={sessionIds ? sessionIds.split(',') : []}
-      athleteId={athleteId}
-      exerciseId={exerciseId}
-    />
+    <ExportScreen sessionIds={idsIn(sessionIds)} athleteId={athleteId} exerciseId={exerciseId} />
   );
 }

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { idsIn } from '@/screens/shell/idsIn';
 import { GroupSummaryScreen } from '@/screens/summary/GroupSummaryScreen';
 
 export default function GroupSummaryRoute(): ReactElement {
@@ -7,10 +8,5 @@ export default function GroupSummaryRoute(): ReactElement {
     sessionIds?: string;
     athleteIds?: string;
   }>();
-  return (
-    <GroupSummaryScreen
-      sessionIds={sessionIds?.split(',') ?? []}
-      athleteIds={athleteIds?.split(',')}
-    />
-  );
+  return <GroupSummaryScreen sessionIds={idsIn(sessionIds)} athleteIds={idsIn(athleteIds)} />;
 }

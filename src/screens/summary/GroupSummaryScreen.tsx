@@ -15,8 +15,8 @@ import { SPACE } from '@/theme';
 
 interface GroupSummaryScreenProps {
   sessionIds: readonly string[];
-  /** The whole rotation, those who lifted nothing included. By default, the sessions' athletes. */
-  athleteIds?: readonly string[];
+  /** The whole rotation, those who lifted nothing included. If empty, the sessions' athletes. */
+  athleteIds: readonly string[];
 }
 
 /** What a rotation of several athletes ends on. */
@@ -34,7 +34,7 @@ export function GroupSummaryScreen({
   const sessions = entries.map(({ session }) => session);
   const sets = entries.flatMap((entry) => entry.sets);
   const lifters = [...new Set(sessions.map(({ athleteId }) => athleteId))];
-  const group = athleteIds ?? lifters;
+  const group = athleteIds.length > 0 ? athleteIds : lifters;
   return (
     <Page
       list

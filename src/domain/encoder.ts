@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 const LOW_BATTERY_PCT = 15;
+const LOW_RATE_HZ = 80;
 
 /** Bluetooth's 16- and 32-bit identifiers are short for a UUID with this ending. */
 const BLUETOOTH_BASE = '00001000800000805f9b34fb';
@@ -44,4 +45,9 @@ export type Device = z.infer<typeof deviceSchema>;
 
 export function isBatteryLow(percent: number | null): boolean {
   return percent !== null && percent <= LOW_BATTERY_PCT;
+}
+
+/** A rate of 0 has yet to be measured. */
+export function isRateLow(rateHz: number): boolean {
+  return rateHz > 0 && rateHz < LOW_RATE_HZ;
 }

@@ -1,9 +1,10 @@
 import type { Athlete, SessionWithSets } from '../records';
 import { blockStart, countRecentlyActive, latestSessions, totalBlock } from '../roster/activity';
 import { athleteFormSchema, athleteFormValues } from '../roster/athleteForm';
-import { groupsOf, toggleAll } from '../roster/groups';
+import { groupsOf } from '../roster/groups';
 import { markDuplicates, readRoster } from '../roster/import';
 import { viewRoster } from '../roster/view';
+import { toggleAll } from '../toggleAll';
 
 const athlete = (id: string, groups: string[], archived = false) =>
   ({ id, groups, archived }) as Athlete;

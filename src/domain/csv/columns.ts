@@ -74,7 +74,7 @@ const HOW_IT_WAS_MEASURED = [
   column('repetition_id', ({ rep }) => rep.id),
 ];
 
-function discardReason({ rep }: RepRow): Cell {
+function discardCode({ rep }: RepRow): Cell {
   if (!rep.discarded) return null;
   return rep.userChoice === 'discard' ? 'user' : rep.strayReason;
 }
@@ -93,7 +93,7 @@ export const REPETITION_COLUMNS: readonly Column[] = [
   column('set_reached_limit', ({ set }) => set.stoppedByLimit),
   column('body_mass_kg', ({ set }) => set.bodyMassKg, MASS_DECIMALS),
   column('session_notes', ({ session }) => session.notes),
-  column('discard_reason', discardReason),
+  column('discard_reason', discardCode),
   ...HOW_IT_WAS_MEASURED,
 ];
 

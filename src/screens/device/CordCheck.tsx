@@ -2,9 +2,8 @@ import Activity from 'lucide-react-native/icons/activity';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import { useState, type ReactElement } from 'react';
 import { Button, FigureTiles, Notice, Spotlight } from '@/components/ui';
+import { isRateLow } from '@/domain/encoder';
 import { useCordReading } from '@/state/link/useCordReading';
-
-const SLOW_RATE_HZ = 80;
 
 /** The live readings of a connected encoder. */
 export function CordCheck({ batteryPct }: { batteryPct: number | null }): ReactElement {
@@ -29,7 +28,7 @@ export function CordCheck({ batteryPct }: { batteryPct: number | null }): ReactE
           { icon: Activity, label: 'Sample rate', value: rateHz ? `${rateHz}` : '–', unit: 'Hz' },
         ]}
       />
-      {rateHz > 0 && rateHz < SLOW_RATE_HZ && (
+      {isRateLow(rateHz) && (
         <Notice
           title="The sample rate is low"
           message="Peak velocity, power and acceleration need about 100 Hz or more to be exact."

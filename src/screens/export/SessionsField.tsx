@@ -13,8 +13,8 @@ import {
 } from '@/components/ui';
 import { countOf, formatDay, formatTimeOfDay } from '@/domain/format';
 import type { SessionWithSets } from '@/domain/records';
-import { toggleAll } from '@/domain/roster/groups';
 import { totalReps } from '@/domain/sessionTotals';
+import { toggleAll } from '@/domain/toggleAll';
 import { FilterPill } from '@/screens/history/FilterPill';
 import { headingOf } from '@/state/review/sessionHeading';
 import { useHistoryRows } from '@/state/review/useHistoryRows';

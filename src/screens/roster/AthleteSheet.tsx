@@ -5,7 +5,8 @@ import { AthleteFields } from './AthleteFields';
 import { useAthleteForm } from './useAthleteForm';
 import { Button, ChoiceList, Pill, PillStrip, Row, Sheet } from '@/components/ui';
 import { countOf } from '@/domain/format';
-import { groupsOf, toggleAll } from '@/domain/roster/groups';
+import { groupsOf } from '@/domain/roster/groups';
+import { toggleAll } from '@/domain/toggleAll';
 import { useServices } from '@/state/services';
 import { useLogbook } from '@/state/useLogbook';
 

@@ -4,7 +4,8 @@ import { useController } from 'react-hook-form';
 import type { AthleteForm } from './useAthleteForm';
 import { FormField, Labelled, Pill, Row, SquareButton } from '@/components/ui';
 import { nameField } from '@/domain/fields';
-import { createGroupSpeller, toggleAll } from '@/domain/roster/groups';
+import { createGroupSpeller } from '@/domain/roster/groups';
+import { toggleAll } from '@/domain/toggleAll';
 
 /** The squad's groups to tick, and a field for a new one. */
 export function GroupsField({ form, known }: { form: AthleteForm; known: string[] }): ReactElement {

@@ -4,9 +4,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import Weight from 'lucide-react-native/icons/weight';
 import { useState, type ReactElement } from 'react';
 import { MassesStep } from './MassesStep';
-import { MoveStep, type Lifter } from './MoveStep';
+import { MoveStep } from './MoveStep';
 import { SplitStep } from './SplitStep';
 import { ItemRow, Notice, RowGroup, Sheet, showToast, useAsk } from '@/components/ui';
+import type { Destination } from '@/domain/movedSet';
 import type { LiftSet, SessionWithSets } from '@/domain/records';
 import { useServices } from '@/state/services';
 
@@ -36,7 +37,7 @@ export function CorrectionSheet({
   const [step, setStep] = useState<keyof typeof VERBS>('menu');
   const onlySet = entry.sets.length === 1;
 
-  function moveNow({ athlete, exercise }: Lifter): void {
+  function moveNow({ athlete, exercise }: Destination): void {
     try {
       const sessionId = logbook.sets.move(set.id, {
         athleteId: athlete.id,
@@ -49,7 +50,7 @@ export function CorrectionSheet({
     }
   }
 
-  function move(to: Lifter): void {
+  function move(to: Destination): void {
     onClose();
     saveNotes(() => moveNow(to));
   }

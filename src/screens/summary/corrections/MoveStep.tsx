@@ -2,18 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { BodyMassSheet } from '../../roster/BodyMassSheet';
 import { RecordPicker } from './RecordPicker';
 import { Button, Txt } from '@/components/ui';
-import type { Athlete, Exercise, LiftSet, Session } from '@/domain/records';
+import { bodyMassAfterMove, type Destination } from '@/domain/movedSet';
+import type { LiftSet, Session } from '@/domain/records';
 import { useLogbook } from '@/state/useLogbook';
-
-export interface Lifter {
-  athlete: Athlete;
-  exercise: Exercise;
-}
 
 interface MoveStepProps {
   session: Session;
   set: LiftSet;
-  onMove: (to: Lifter) => void;
+  onMove: (to: Destination) => void;
 }
 
 export function MoveStep({ session, set, onMove }: MoveStepProps): ReactElement {
@@ -30,14 +26,12 @@ export function MoveStep({ session, set, onMove }: MoveStepProps): ReactElement 
   }));
   const athlete = athletes.find(({ id }) => id === athleteId);
   const exercise = exercises.find(({ id }) => id === exerciseId);
-  const sameAthlete = athleteId === session.athleteId;
-  const sameExercise = exerciseId === session.exerciseId;
-  const to = athlete && exercise && !(sameAthlete && sameExercise) ? { athlete, exercise } : null;
+  const stays = athleteId === session.athleteId && exerciseId === session.exerciseId;
+  const to = athlete && exercise && !stays ? { athlete, exercise } : null;
 
   function move(): void {
     if (!to) return;
-    const { includeBodyMass } = sameExercise ? set : to.exercise;
-    const bodyMassKg = (sameAthlete ? set.bodyMassKg : null) ?? to.athlete.bodyMassKg;
+    const { includeBodyMass, bodyMassKg } = bodyMassAfterMove(set, session, to);
     if (includeBodyMass && bodyMassKg === null) setAskingMass(true);
     else onMove(to);
   }

@@ -25,7 +25,8 @@ export function LiftControls({ encoder, services }: DevHandle): ReactElement {
   }
 
   function playSet(): void {
-    const loadKg = services.training.currentLoadKg() ?? USUAL_LOAD_KG;
+    const { workout } = services.training.store.getState();
+    const loadKg = workout?.lifters[0].loadKg ?? USUAL_LOAD_KG;
     const oneRepMaxKg = Math.max(USUAL_MAX_KG, loadKg * 1.15);
     void play('a set of six squats', tiringSet({ loadKg, oneRepMaxKg, seed: Date.now() }));
   }

@@ -4,7 +4,8 @@ import { createAccount } from '@/state/account/account';
 import { createEncoderLink } from '@/state/link/encoderLink';
 import { retryWrites } from '@/state/retryWrites';
 import type { Services } from '@/state/services';
-import { isLifting, Training } from '@/state/training/training';
+import { Training } from '@/state/training/training';
+import { isLifting } from '@/state/training/trainingState';
 
 export function buildServices(adapters: Adapters): Services {
   const { storage, encoder, cues, files, phone, faults, restAlarm, backend } = adapters;

@@ -2,7 +2,12 @@ import { median } from 'simple-statistics';
 import { lastSession } from '../lookups';
 import type { Logbook } from '@/data/api';
 import { wasLifted } from '@/domain/sessionTotals';
-import { ownFinishedSets, type Workout } from '@/domain/training/workout';
+import {
+  ofLastVisit,
+  ownFinishedSets,
+  sessionIdsOf,
+  type Workout,
+} from '@/domain/training/workout';
 
 /** Enough sets to outvote an odd one, and few enough to follow a change of technique. */
 const SETS_FOR_RANGE = 9;
@@ -26,4 +31,11 @@ export function recentRangeM(logbook: Logbook, workout: Workout): number | null 
     if (ranges.length >= SETS_FOR_RANGE) break;
   }
   return ranges.length > 0 ? median(ranges) : null;
+}
+
+/** The ids of a finished workout's sessions that were kept, from its last visit to the gym. */
+export function sessionsToSumUp(logbook: Logbook, workout: Workout): string[] {
+  const ids = [...workout.pastSessionIds, ...sessionIdsOf(workout.lifters)];
+  const stored = ids.flatMap((id) => logbook.sessions.get(id)?.session ?? []);
+  return ofLastVisit(stored).map(({ id }) => id);
 }

@@ -3,40 +3,24 @@ import { createAnnouncer } from './announcer';
 import { claimSet } from './claimSet';
 import { finishOpenSessions } from './finishOpenSessions';
 import { openSetOf, withNewSet, withoutDeleted, withUncalledSet } from './openSet';
-import { recentRangeM } from './pastSessions';
+import { recentRangeM, sessionsToSumUp } from './pastSessions';
 import { createRestCues } from './restCues';
 import { SetRecorder } from './setRecorder';
+import type { TrainingState } from './trainingState';
 import type { Logbook } from '@/data/api';
-import type { SetWithReps } from '@/domain/records';
 import { stillnessToEndMs } from '@/domain/training/handsFree';
 import {
   afterEmptySet,
   afterSet,
   forNewVisit,
   isFromEarlierVisit,
-  ofLastVisit,
   restEndsAt,
-  sessionIdsOf,
   withLifter,
   workoutSchema,
   type Workout,
 } from '@/domain/training/workout';
 import type { Adapters } from '@/ports/adapters';
 import type { FrameSource } from '@/state/link/encoderLink';
-
-export interface TrainingState {
-  workout: Workout | null;
-  /** False for a workout found at launch, until the user resumes it. */
-  running: boolean;
-  /** The set in progress, from its first repetition on. */
-  live: SetWithReps | null;
-  /** Between Record and Stop in Lab mode. */
-  capturing: boolean;
-}
-
-export function isLifting({ running, workout }: TrainingState): boolean {
-  return running && Boolean(workout?.set);
-}
 
 interface Needs extends Pick<Adapters, 'cues' | 'restAlarm'> {
   logbook: Logbook;
@@ -151,13 +135,7 @@ export class Training {
     const endedAt = running && !this.wasLeftOpen() ? iso(Date.now()) : null;
     this.run(null);
     finishOpenSessions(this.logbook, endedAt);
-    const ids = workout ? [...workout.pastSessionIds, ...sessionIdsOf(workout.lifters)] : [];
-    const stored = ids.flatMap((id) => this.logbook.sessions.get(id)?.session ?? []);
-    return ofLastVisit(stored).map(({ id }) => id);
-  }
-
-  currentLoadKg(): number | null {
-    return this.store.getState().workout?.lifters[0].loadKg ?? null;
+    return workout ? sessionsToSumUp(this.logbook, workout) : [];
   }
 
   barPositionM(): number {

@@ -54,3 +54,17 @@ test('a break of an hour stays within the session', () => {
   gym.training.finish();
   expect(stored(gym)).toEqual([['2026-03-02', '2026-03-02', '2 × 70']]);
 });
+
+test('a Lab capture left running overnight is not stored as a lift of today', () => {
+  const gym = openTestGym();
+  gym.begin({ mode: 'lab', loadKg: 70 });
+  gym.training.startCapture();
+  gym.lift(squat(1));
+  gym.setInFront(false);
+  jest.advanceTimersByTime(24 * HOUR_MS);
+  gym.setInFront(true);
+
+  gym.training.startSet(gym.state().workout.lifters[0].athleteId);
+  gym.training.finish();
+  expect(stored(gym)).toEqual([]);
+});

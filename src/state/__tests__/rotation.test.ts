@@ -95,3 +95,16 @@ test('a set in which nothing counted leaves its lifter next, with no rest to wai
   gym.training.endSet();
   expect(gym.state().workout.lifters[0]).toMatchObject({ athleteId: ids.B, restingSince: null });
 });
+
+test('a Lab capture goes with its deleted lifter, and is not stored for the next', () => {
+  const gym = openTestGym();
+  const [first, second] = [gym.addAthlete('A'), gym.addAthlete('B')];
+  gym.begin({ athleteIds: [first, second], mode: 'lab' });
+  gym.training.startCapture();
+  gym.lift(squat(0.9));
+  gym.logbook.athletes.remove(first);
+
+  gym.training.startSet(second);
+  gym.training.endSet();
+  expect([...gym.logbook.sessions.scan()]).toHaveLength(0);
+});

@@ -149,6 +149,7 @@ export class Training {
 
   private run(workout: Workout | null, running = workout !== null): void {
     if (!workout) this.recorder.tracker.interrupt();
+    if (!workout?.set) this.dropCapture();
     const open = workout && openSetOf(this.logbook, workout);
     const live = this.recorder.aim(open, workout && recentRangeM(this.logbook, workout));
     this.show({ workout, live, running });
@@ -181,6 +182,10 @@ export class Training {
 
   private onBreak(): void {
     this.recorder.tracker.interrupt();
+    this.dropCapture();
+  }
+
+  private dropCapture(): void {
     if (!this.store.getState().capturing) return;
     this.recorder.tracker.stopCapture();
     this.show({ capturing: false });

@@ -1,4 +1,4 @@
-import { button, expect, launch, seed, test, text } from './support/app';
+import { button, expect, launch, openTab, seed, test, text } from './support/app';
 import { pick, sessionCards } from './support/review';
 
 const sets = [{ loadKg: 60, mpvs: [1] }];
@@ -49,4 +49,18 @@ test('review: History groups by day, filters, and reads older sessions as it scr
   await page.evaluate((id) => window.tautline.services.logbook.athletes.remove(id), athleteId);
   await expect(button(page, 'Athlete: All athletes')).toBeVisible();
   await expect(sessionCards(page).first()).toContainText('Test A');
+});
+
+test('review: History names the days afresh when it is opened after midnight', async ({ page }) => {
+  await page.clock.setFixedTime('2026-03-14T12:00Z');
+  await launch(page, '/history');
+  await seed(page, {
+    sessions: [{ athlete: 'Test A', exercise: 'Squat', startedAt: '2026-03-14T10:00Z', sets }],
+  });
+  await expect(text(page, 'Today')).toBeVisible();
+
+  await openTab(page, 'Settings');
+  await page.clock.setFixedTime('2026-03-15T12:00Z');
+  await openTab(page, 'History');
+  await expect(text(page, 'Yesterday')).toBeVisible();
 });

@@ -13,7 +13,7 @@ const BAR = { least: 6, most: 48 };
 /** An athlete's last twelve weeks: the totals, and a bar for each week's repetitions. */
 export function BlockCard({ athleteId }: { athleteId: string }): ReactElement {
   const { onFill, onFillWash } = useColours();
-  const from = blockStart(useNow(60_000));
+  const from = blockStart(useNow());
   const { sessions, sets, reps, repsByWeek } = useLogbook((logbook) =>
     totalBlock(logbook.sessions.scan({ athleteId, from }), from),
   );

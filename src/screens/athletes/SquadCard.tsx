@@ -12,7 +12,7 @@ import { CORNER, SPACE, useColours } from '@/theme';
 /** How many of a squad are training. Someone who trains alone sees their own weeks instead. */
 export function SquadCard({ members }: { members: ListedAthlete[] }): ReactElement | null {
   const { onFillWash } = useColours();
-  const now = useNow(60_000);
+  const now = useNow();
   const [first, second] = members;
   if (!first) return null;
   if (!second) return <BlockCard athleteId={first.id} />;

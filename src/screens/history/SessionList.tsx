@@ -8,8 +8,6 @@ import { useHistoryRows } from '@/state/review/useHistoryRows';
 import { useNow } from '@/state/useNow';
 import { SPACE } from '@/theme';
 
-const MINUTE_MS = 60_000;
-
 interface SessionListProps {
   athleteId?: string;
   exerciseId?: string;
@@ -18,7 +16,7 @@ interface SessionListProps {
 
 /** Sessions under their days, newest first. Older ones are read as the list is scrolled. */
 export function SessionList({ athleteId, exerciseId, empty }: SessionListProps): ReactElement {
-  const now = useNow(MINUTE_MS);
+  const now = useNow();
   const { rows, readMore } = useHistoryRows(athleteId, exerciseId);
 
   return (

@@ -19,7 +19,7 @@ export function MissingMasses({ athleteIds }: { athleteIds: readonly string[] })
         <BodyMassSheet
           optional
           athleteIds={athleteIds}
-          reason="This ranking divides each estimated 1RM by the athlete’s body mass."
+          reason="This ranking divides each athlete’s result by their body mass."
           onDone={close}
           onClose={close}
         />

@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Notice, Row, useAsk } from '@/components/ui';
 import { countOf, formatTimeOfDay, formatVelocity } from '@/domain/format';
+import { HEADLINES } from '@/domain/headline';
+import type { Exercise } from '@/domain/records';
 import { useServices } from '@/state/services';
 import type { Turn } from '@/state/training/useLineUp';
 import { useLogbook } from '@/state/useLogbook';
@@ -10,14 +12,14 @@ import { useLogbook } from '@/state/useLogbook';
 /** In a long queue only the next few are offered at first, so that the set stays in view. */
 const LIKELIEST = 3;
 
-/** Asks who lifted a set that nobody was called for. */
-export function WhoseSet({
-  setId,
-  turns,
-}: {
+interface WhoseSetProps {
   setId: string;
   turns: readonly Turn[];
-}): ReactElement {
+  headline: Exercise['headline'];
+}
+
+/** Asks who lifted a set that nobody was called for. */
+export function WhoseSet({ setId, turns, headline }: WhoseSetProps): ReactElement {
   const { training } = useServices();
   const ask = useAsk();
   const set = useLogbook((logbook) => logbook.sets.get(setId)?.set);
@@ -40,7 +42,7 @@ export function WhoseSet({
       title="Whose repetitions are these?"
       message={
         set &&
-        `${countOf(set.repCount, 'rep')} at ${formatTimeOfDay(set.startedAt)}, best ${formatVelocity(set.bestMpvMs)} m/s`
+        `${countOf(set.repCount, 'rep')} at ${formatTimeOfDay(set.startedAt)}, best ${formatVelocity(set[HEADLINES[headline].ofSet])} m/s`
       }
     >
       <Row wrap grow gap="s">

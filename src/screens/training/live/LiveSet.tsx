@@ -77,7 +77,7 @@ export function LiveSet({ workout }: { workout: Workout }): ReactElement {
             )}
           </Column>
           <Column gap="s" style={sideways ? styles.half : styles.bars}>
-            {unclaimedId && <WhoseSet setId={unclaimedId} turns={turns} />}
+            {unclaimedId && <WhoseSet setId={unclaimedId} turns={turns} headline={headline} />}
             <SetSoFar live={behind} plan={plan} headline={headline} />
           </Column>
         </View>

@@ -89,7 +89,9 @@ export function Rest({ workout, onBack, onAddAthlete, onFinish }: RestProps): Re
         contentContainerStyle={styles.content}
       >
         <TrainingNotices />
-        {unclaimedId && <WhoseSet key={unclaimedId} setId={unclaimedId} turns={turns} />}
+        {unclaimedId && (
+          <WhoseSet key={unclaimedId} setId={unclaimedId} turns={turns} headline={headline} />
+        )}
         <Column gap="l" style={sideways && styles.sideways}>
           <Column gap="l" grow={sideways}>
             {rotation ? (

@@ -16,9 +16,11 @@ export function buildServices(adapters: Adapters): Services {
   const training = new Training({ logbook, link, cues, restAlarm, phone });
   training.store.subscribe((state, before) => {
     const lifting = isLifting(state);
-    if (lifting === isLifting(before)) return;
-    account.holdSync(lifting);
-    if (lifting) link.resume();
+    const turned = lifting !== isLifting(before);
+    const goesOn =
+      state.capturing !== before.capturing || state.live?.reps.length !== before.live?.reps.length;
+    if (turned || goesOn) account.holdSync(lifting);
+    if (turned && lifting) link.resume();
   });
   return { cues, files, phone, faults, logbook, link, account, training };
 }

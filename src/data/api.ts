@@ -39,6 +39,13 @@ export interface Digest<T> {
   value: T;
 }
 
+/** Stops work that cannot be left to wait in memory. The refused write has been reported already. */
+export class StorageFull extends Error {
+  constructor() {
+    super('The phone’s storage is full.');
+  }
+}
+
 interface StorageHealth {
   /** Writes that the disk refused. They are kept in memory, readable, and tried again. */
   unsavedWrites: number;

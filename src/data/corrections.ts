@@ -4,6 +4,7 @@ import { rederive, renumber, repsOf, setsOf } from './figures';
 import { afterSetLeft, countMove, movesOf } from './placing';
 import { datedId, dayOf, monthOf } from './store/layout';
 import type { Store } from './store/store';
+import { bodyMassAfterMove } from '@/domain/movedSet';
 import { LIMITS, type LiftSet, type Session } from '@/domain/records';
 
 type Lifter = Pick<Session, 'athleteId' | 'exerciseId'>;
@@ -88,8 +89,7 @@ export function createSets(store: Store): Logbook['sets'] {
         const sessionId = sessionFor(to, set, from).id;
         edit(store, 'sets', id, {
           sessionId,
-          bodyMassKg: (from.athleteId === athlete.id ? set.bodyMassKg : null) ?? athlete.bodyMassKg,
-          includeBodyMass: (from.exerciseId === exercise.id ? set : exercise).includeBodyMass,
+          ...bodyMassAfterMove(set, from, { athlete, exercise }),
         });
         countMove(store, id);
         rederive(store, id);

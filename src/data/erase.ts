@@ -1,3 +1,4 @@
+import { StorageFull } from './api';
 import { SHELF } from './store/layout';
 import type { Store } from './store/store';
 
@@ -32,7 +33,7 @@ export async function erasePhone(store: Store, pace: () => Promise<void>): Promi
   disk.write(SHELF.journal, ERASING, '1');
   if (disk.unsavedWrites() > 0) {
     disk.write(SHELF.journal, ERASING, null);
-    throw new Error('The phone’s storage is full. Free some space first.');
+    throw new StorageFull();
   }
   try {
     for (const shelf of shelvesToErase(store)) {

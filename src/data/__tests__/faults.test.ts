@@ -112,3 +112,13 @@ test('a record of a newer format is left untouched, even by a correction or a de
   expect(phone.storage.files.get('day-20260120')!.get(`reps/${reps[0]}`)).toBe(newer);
   expect(String(phone.faults)).toContain('newer format');
 });
+
+test('the copy of a damaged value goes when its record is deleted', () => {
+  const { phone, a, reps } = trainedPhone({ traces: true });
+  corrupt(phone, `athletes/${a}`, '[1,{"record":{"name":"Sample A","notes":"Sore knee');
+  corrupt(phone, `samples/${reps[0]}`, new Uint8Array(900).fill(1));
+  expect(phone.logbook.reps.trace(reps[0])).toBeNull();
+  phone.logbook.athletes.remove(a);
+  phone.idle();
+  expect([...phone.storage.files.get('damaged')!.keys()]).toEqual([]);
+});

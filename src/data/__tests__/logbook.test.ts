@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { seedLogbook } from '../../../dev/storage/seed';
-import { addSession, trainedPhone } from '../../../test/sync/trainedPhone';
+import { addSession, trainedPhone, twoPhones } from '../../../test/sync/trainedPhone';
 
 test('athletes are listed by name, whatever the case or accent, with their last session', () => {
   const { logbook } = trainedPhone();
@@ -94,4 +94,17 @@ test('a digest lasts until a session that it covers changes', () => {
   expect([ofA.get(), ofB.get()]).toEqual([null, made]);
   logbook.sets.move(set, { athleteId: b, exerciseId: pullUp });
   expect(ofB.get()).toBeNull();
+});
+
+test('a digest outlasts an upload, but not a correction from another phone', async () => {
+  const { phone, logbook, other, meet, a, set, reps } = await twoPhones();
+  const made = { before: '2026-02-01T00:00:00.000Z', value: 7 };
+  const digest = logbook.sessions.digest(a, z.number());
+  logbook.sets.correct(set, { loadKg: 25 });
+  digest.set(made);
+  await phone.sync();
+  expect(digest.get()).toEqual(made);
+  other.logbook.reps.choose(reps[0], 'discard');
+  await meet();
+  expect(digest.get()).toBeNull();
 });

@@ -11,6 +11,8 @@ type Audience = 'user' | 'sync';
 export interface Damage {
   /** Keeps a copy and reports it, once. `cause` must not quote the value. */
   setAside(shelf: string, key: string, text: string, cause: string): void;
+  /** Leaves nothing of a value that was set aside. */
+  forget(shelf: string, key: string): void;
   /** As "shelf/key". */
   newTo(audience: Audience): string[];
   seenBy(audience: Audience, places?: readonly string[]): void;
@@ -31,6 +33,12 @@ export function createDamage(disk: Disk, faults: FaultReporter, changes: Changes
         }),
       );
       void Promise.resolve().then(changes.announce);
+    },
+    forget(shelf, key) {
+      const place = `${shelf}/${key}`;
+      if (disk.text(SHELF.damaged, COPY + place) === undefined) return;
+      for (const prefix of [COPY, 'user/', 'sync/'])
+        disk.write(SHELF.damaged, prefix + place, null);
     },
     newTo,
     seenBy: (audience, places = newTo(audience)) =>

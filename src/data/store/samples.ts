@@ -11,6 +11,8 @@ const PREFIX = 'samples/';
 export interface Samples {
   get(repId: string): Uint8Array | undefined;
   set(repId: string, coded: Uint8Array | null): void;
+  /** Removes a damaged copy too. */
+  purge(repId: string): void;
   trace(repId: string): Trace | null;
   repIds(shelf: string): string[];
 }
@@ -20,6 +22,10 @@ export function createSamples(disk: Disk, damage: Damage): Samples {
   return {
     get,
     set: (repId, coded) => disk.write(dayShelf(repId), PREFIX + repId, coded),
+    purge(repId) {
+      disk.write(dayShelf(repId), PREFIX + repId, null);
+      damage.forget(dayShelf(repId), PREFIX + repId);
+    },
     trace(repId) {
       const coded = get(repId);
       if (!coded) return null;

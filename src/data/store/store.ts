@@ -4,7 +4,7 @@ import { createDamage, type Damage } from './damage';
 import { createDigests, type Digests } from './digests';
 import { createDisk, type Disk } from './disk';
 import type { Entry } from './entry';
-import { isRoster, type Ref } from './kinds';
+import { isRoster, shelfOf, type Ref } from './kinds';
 import { createRecords, type Records } from './records';
 import { createSamples, type Samples } from './samples';
 import { createShelves } from './shelves';
@@ -50,6 +50,9 @@ export interface Store extends Required<Omit<StoreOptions, 'storage'>> {
   purge(ref: Ref): void;
 }
 
+/** What screens see of an entry. Sending it to the cloud changes none of that. */
+const shownOf = (entry: Entry | null): string => JSON.stringify([entry?.record, entry?.hollow]);
+
 export function createStore(options: StoreOptions): Store {
   const {
     storage,
@@ -74,8 +77,9 @@ export function createStore(options: StoreOptions): Store {
   const lastSeen = new Map<string, Entry>();
 
   function withIndexes({ kind, id }: Ref, change: () => void): void {
-    const before = records.live(kind, id);
+    const [before, entry] = [records.live(kind, id), records.entry(kind, id)];
     change();
+    if (kind === 'reps' || shownOf(entry) === shownOf(records.entry(kind, id))) return;
     const after = records.live(kind, id);
     for (const record of [before, after]) {
       const session =
@@ -115,7 +119,8 @@ export function createStore(options: StoreOptions): Store {
       const entry = records.entry(ref.kind, ref.id);
       if (entry && isRoster(ref.kind)) lastSeen.set(ref.id, entry);
       withIndexes(ref, () => records.put(ref.kind, ref.id, null));
-      if (ref.kind === 'reps') samples.set(ref.id, null);
+      damage.forget(shelfOf(ref.kind, ref.id), `${ref.kind}/${ref.id}`);
+      if (ref.kind === 'reps') samples.purge(ref.id);
       if (ref.kind === 'sessions') unfinished.mark(ref.id, false);
       for (const list of [unsent, unsettled, refused]) list.mark(ref, false);
     },

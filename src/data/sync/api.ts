@@ -15,9 +15,11 @@ export interface SyncProblems {
 
 export interface Sync {
   /**
-   * Pulls, merges and pushes. A phone that belongs to no account becomes this one's, and uploads
-   * all that it holds. Rejects when the cloud does, or when `heldByAnother`. Runs never overlap.
+   * A phone that belongs to no account becomes this one's, with all that it holds pending. Needs no
+   * connection, and rejects when `heldByAnother`.
    */
+  join(uid: string, pace: Pace): Promise<void>;
+  /** Joins, pulls, merges and pushes. Rejects when the cloud does. Runs never overlap. */
   run(cloud: Cloud, pace: Pace): Promise<SyncProblems>;
   /** The first half of a run: brings everything down and sends nothing. */
   pull(cloud: Cloud, pace: Pace): Promise<void>;

@@ -3,7 +3,7 @@ import { erasePhone } from '../erase';
 import type { Store } from '../store/store';
 import { countUnreadable } from './absorb';
 import type { Sync, SyncProblems } from './api';
-import { jobOf, type CloudJob } from './job';
+import { jobOf, type CloudJob, type Job } from './job';
 import { mend } from './mend';
 import { adopt, forgetAccount, heldByAnother } from './ownership';
 import { pull } from './pull';
@@ -14,13 +14,16 @@ import { settle } from './settle';
 /** Two rounds are usual. Should other phones keep overtaking this one, the rest stays pending. */
 const MOST_ROUNDS = 10;
 
-async function begin(job: CloudJob): Promise<void> {
-  const { store, cloud, pace } = job;
+async function join(job: Job, uid: string): Promise<void> {
+  const { store, pace } = job;
   await pace();
-  if (heldByAnother(store, cloud.uid))
-    throw new Error('The phone holds another account’s records.');
-  if ((ownerOf(store) ?? cloud.uid) !== cloud.uid) await erasePhone(store, pace);
-  await adopt(job, cloud.uid);
+  if (heldByAnother(store, uid)) throw new Error('The phone holds another account’s records.');
+  if ((ownerOf(store) ?? uid) !== uid) await erasePhone(store, pace);
+  await adopt(job, uid);
+}
+
+async function begin(job: CloudJob): Promise<void> {
+  await join(job, job.cloud.uid);
   await mend(job);
 }
 
@@ -50,6 +53,7 @@ export function createSync(store: Store): Sync {
   const inTurn = <T>(work: () => Promise<T>): Promise<T> => (last = last.then(work, work));
 
   return {
+    join: (uid, pace) => inTurn(() => join(jobOf(store, pace), uid)),
     run: (cloud, pace) => inTurn(() => run({ ...jobOf(store, pace), cloud })),
     pull: (cloud, pace) => inTurn(() => pullOnly({ ...jobOf(store, pace), cloud })),
     pendingCount: () => (ownerOf(store) ? store.unsent.count() : 0),

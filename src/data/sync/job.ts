@@ -1,3 +1,4 @@
+import { StorageFull } from '../api';
 import type { Store } from '../store/store';
 import { sweepOne } from '../sweeper';
 import type { Pace } from './api';
@@ -5,6 +6,7 @@ import type { Cloud } from '@/ports/cloud';
 
 /** How many records are handled between two yields: a few frames' worth on a phone. */
 const SLICE = 25;
+const MOST_UNSAVED_WRITES = 20_000;
 
 export interface Job {
   store: Store;
@@ -24,6 +26,11 @@ export function jobOf(store: Store, pace: Pace): Job {
       while (sweepOne(store));
     },
   };
+}
+
+/** On a full disk, what is downloaded waits in memory, so only so much may come. */
+export function checkRoom({ disk }: Store): void {
+  if (disk.unsavedWrites() > MOST_UNSAVED_WRITES) throw new StorageFull();
 }
 
 /** Works through the items in order. Each slice is one stored change, after one `pace`. */

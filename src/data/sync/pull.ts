@@ -1,12 +1,10 @@
 import { PARENTS_FIRST } from '../store/kinds';
 import { SHELF } from '../store/layout';
 import { absorb } from './absorb';
-import { inSlices, type CloudJob } from './job';
+import { checkRoom, inSlices, type CloudJob } from './job';
 import { CLOUD_FORMAT } from '@/ports/cloud';
 
 const PAGE = 100;
-/** On a full disk, what is pulled waits in memory. */
-const MOST_UNSAVED_WRITES = 20_000;
 
 /**
  * Parents are pulled first and pushed last. So after a whole pull, whatever another phone did to a
@@ -19,8 +17,7 @@ export async function pull(job: CloudJob): Promise<void> {
     const cursorKey = `cursor/${CLOUD_FORMAT}/${kind}`;
     for (let more = true; more;) {
       await pace();
-      if (store.disk.unsavedWrites() > MOST_UNSAVED_WRITES)
-        throw new Error('The phone’s storage is full.');
+      checkRoom(store);
       const page = await cloud.changes(kind, store.disk.text(SHELF.sync, cursorKey) ?? null, PAGE);
       await inSlices(job, page.documents, (slice) => absorb(store, kind, slice));
       if (page.cursor) store.disk.write(SHELF.sync, cursorKey, page.cursor);

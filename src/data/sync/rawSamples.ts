@@ -5,7 +5,7 @@ import { dayShelf, SHELF } from '../store/layout';
 import type { Store } from '../store/store';
 import { decodeTrace } from '../store/traceCodec';
 import type { Sync } from './api';
-import { inSlices, type CloudJob, type Job } from './job';
+import { checkRoom, inSlices, type CloudJob, type Job } from './job';
 import { CHUNK_BYTES, MOST_SAMPLE_BYTES, type CloudWrite } from '@/ports/cloud';
 
 /** Present while every repetition with samples to send is listed as unsent. */
@@ -96,6 +96,7 @@ export async function fetchSamples(
   const { store } = job;
   const wanted = (id: string): boolean => samplesPlace(store, id) === 'cloud';
   for (let at = 0; at < repIds.length; at += FETCHED_AT_ONCE) {
+    checkRoom(store);
     const ids = repIds.slice(at, at + FETCHED_AT_ONCE);
     const fetched = await Promise.all(
       ids.filter(wanted).map(async (id) => ({ id, coded: await download(job, id) })),

@@ -19,7 +19,7 @@ export function ChoicePage({ email }: { email: string }): ReactElement {
   });
   const unsent = pending > 0 ? ` ${countOf(pending, 'change')} never reached it.` : '';
   const erasing = useEraseStep(
-    `Whatever is not in the other account’s cloud, raw samples included, is lost for good.${unsent}`,
+    `Whatever is not in the other account’s cloud, raw samples included, is lost for good.${unsent} If that account was deleted, this may be the only copy.`,
   );
   const leaving = useStep(signOut, {
     title: 'Sign out?',

@@ -17,5 +17,6 @@ export const PROBLEM_WORDS: Record<Problem, Words> = {
   },
   tooManyTries: { message: 'There have been too many tries. Wait a few minutes and try again.' },
   disabled: { message: 'This account has been disabled.' },
+  storageFull: { message: 'This phone’s storage is full. Free some space and try again.' },
   unexpected: { message: 'Something went wrong. Try again later.' },
 };

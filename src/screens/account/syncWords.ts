@@ -1,3 +1,4 @@
+import { PROBLEM_WORDS } from './problemWords';
 import { countOf, formatDay, formatTimeOfDay } from '@/domain/format';
 import type { AccountState } from '@/state/account/accountState';
 
@@ -18,7 +19,8 @@ export function syncWords(
   if (deletion) return { title: 'Deleting', detail: 'This account is being deleted.' };
   if (syncing && pending > 0) return { title: 'Syncing', detail: `${changes} to send` };
   if (typeof outcome === 'string' && outcome !== 'unreachable') {
-    return { title: 'Sync failed', detail: SAFE };
+    const detail = outcome === 'storageFull' ? PROBLEM_WORDS[outcome].message : SAFE;
+    return { title: 'Sync failed', detail };
   }
   if (typeof outcome === 'object' && outcome?.refused) {
     const refused = countOf(outcome.refused, 'change');

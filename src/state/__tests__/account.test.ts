@@ -129,7 +129,7 @@ describe('Delete account', () => {
       expect(phone.names()).toEqual(['Sample A']);
     });
 
-    test('is finished by another phone whose write is refused, which loses nothing', async () => {
+    test('is finished by another phone with changes to send, which loses nothing', async () => {
       other.record('Sample B');
       await pass(10);
       expect(server.deletionCalls).toBe(3);

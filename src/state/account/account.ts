@@ -8,7 +8,7 @@ export interface Account {
   store: StoreApi<AccountState>;
   /** Null in a build with no backend. */
   actions: AccountActions | null;
-  /** While held, as during a set, sync does no work. */
+  /** While held, as during a set, sync does no work. A hold lapses unless it is renewed. */
   holdSync(held: boolean): void;
   /**
    * Brings these repetitions' samples from the cloud into the logbook. After "done", samples that

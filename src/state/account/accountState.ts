@@ -1,12 +1,12 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { Logbook } from '@/data/api';
+import { StorageFull, type Logbook } from '@/data/api';
 import type { SyncProblems } from '@/data/sync/api';
 import type { User } from '@/ports/account';
 import { BackendError, type Backend, type BackendProblem } from '@/ports/backend';
 import type { FaultReporter } from '@/ports/faults';
 import type { Phone } from '@/ports/phone';
 
-export type Problem = BackendProblem | 'unexpected';
+export type Problem = BackendProblem | 'storageFull' | 'unexpected';
 
 export type DeletionProgress =
   | { step: 'checking' }
@@ -50,6 +50,7 @@ export interface AccountNeeds {
 /** Names an error for the screens, and reports it if it is no part of normal use. */
 export function problemOf(error: unknown, faults: FaultReporter): Problem {
   if (error instanceof BackendError) return error.problem;
+  if (error instanceof StorageFull) return 'storageFull';
   faults.report(error, 'sync');
   return 'unexpected';
 }

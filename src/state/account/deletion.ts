@@ -1,20 +1,24 @@
 import type { AccountNeeds } from './accountState';
+import { StorageFull } from '@/data/api';
 import type { Pace } from '@/data/sync/api';
 import type { Cloud } from '@/ports/cloud';
 
 /** Brings down what only the cloud has, so that the phone's copy is whole without it. */
 export async function downloadRest(
-  { logbook: { sync }, store }: AccountNeeds,
+  { logbook, store }: AccountNeeds,
   cloud: Cloud,
   withSamples: boolean,
   pace: Pace,
 ): Promise<void> {
+  const { sync } = logbook;
   await sync.pull(cloud, pace);
-  if (!withSamples) return;
-  const repIds = await sync.cloudOnlySamples(pace);
+  const repIds = withSamples ? await sync.cloudOnlySamples(pace) : [];
   await sync.fetchSamples(cloud, repIds, pace, (done) =>
     store.setState({ deletion: { step: 'downloading', done, total: repIds.length } }),
   );
+  // What waits in memory would go with the app, and the cloud's copy is about to go too.
+  logbook.retryUnsaved();
+  if (logbook.health().unsavedWrites > 0) throw new StorageFull();
 }
 
 /** Deletes the account, or goes on with a deletion that any phone began. The records stay here. */

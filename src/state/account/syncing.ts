@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createPace, unlessCancelled } from '../pace';
 import { problemOf, type AccountNeeds } from './accountState';
 import { removeAccount } from './deletion';
+import { createHold } from './hold';
 import { startSchedule } from './schedule';
 import type { Pace } from '@/data/sync/api';
 import type { Cloud } from '@/ports/cloud';
@@ -10,6 +11,7 @@ export interface Syncing {
   /** Keeps the phone and this user's cloud in step until `stop`. */
   start(userId: string): void;
   stop(): void;
+  /** Syncs even if a set is open. */
   now(): void;
   hold(held: boolean): void;
 }
@@ -20,20 +22,19 @@ export function createSyncing(needs: AccountNeeds): Syncing {
   const { backend, logbook, phone, faults, store } = needs;
   const lastSync = logbook.memo('lastSync', lastSyncSchema);
   let current: { ending: AbortController; now(): void } | null = null;
-  let held: Promise<void> | null = null;
-  let release = (): void => {};
+  const hold = createHold(phone);
 
   async function syncOnce(cloud: Cloud, pace: Pace): Promise<boolean> {
     await pace();
     store.setState({ syncing: true });
-    const { outcome: previous, syncedAt: before } = store.getState();
-    // Asking costs a read, so it is left out while syncs keep going through.
-    const knownOpen = typeof previous === 'object' && previous?.refused === 0;
-    if (!knownOpen && (await backend.accounts.isClosed(cloud.uid))) {
+    await logbook.sync.join(cloud.uid, pace);
+    // The emptied cloud of a deleted account would otherwise pass for one with nothing new.
+    if (await backend.accounts.isClosed(cloud.uid)) {
       await removeAccount(needs, cloud.uid, pace);
       return true;
     }
 
+    const before = store.getState().syncedAt;
     const revision = logbook.revision();
     const outcome = await logbook.sync.run(cloud, pace);
     await pace();
@@ -59,7 +60,7 @@ export function createSyncing(needs: AccountNeeds): Syncing {
 
     async function pace(): Promise<void> {
       await yieldToScreen();
-      while (held) await unlessCancelled(held, signal);
+      for (let held; (held = hold.whenReleased());) await unlessCancelled(held, signal);
     }
 
     const attempt = (): Promise<boolean> =>
@@ -80,14 +81,10 @@ export function createSyncing(needs: AccountNeeds): Syncing {
   return {
     start,
     stop,
-    now: () => current?.now(),
-    hold(holding) {
-      if (holding) {
-        held ??= new Promise((resolve) => (release = resolve));
-      } else {
-        held = null;
-        release();
-      }
+    now() {
+      hold.set(false);
+      current?.now();
     },
+    hold: hold.set,
   };
 }

@@ -40,6 +40,21 @@ export function optionalField<T>(field: z.ZodType<T, string>): z.ZodType<T | nul
     .pipe(field.nullable());
 }
 
+/** A field left as it was keeps the stored mass, which the shown unit may only approximate. */
+export function unlessUntouched<T>(
+  field: z.ZodType<T, string>,
+  shown: string,
+  stored: T,
+): z.ZodType<T, string> {
+  return z.string().transform((text, context) => {
+    if (text === shown) return stored;
+    const read = field.safeParse(text);
+    if (read.success) return read.data;
+    for (const { message } of read.error.issues) context.addIssue(message);
+    return z.NEVER;
+  });
+}
+
 function massInUnit(kg: Bounds, unit: MassUnit): z.ZodType<number, string> {
   const min = Math.ceil(fromKg(kg.min, unit) * 10) / 10;
   const max = Math.floor(fromKg(kg.max, unit) * 10) / 10;
@@ -67,7 +82,12 @@ export function loadText(kg: number, unit: MassUnit): string {
 
 export const nameField = z
   .string()
-  .transform((text) => text.normalize('NFC').replace(/\s+/g, ' ').trim())
+  .transform((text) =>
+    text
+      .normalize('NFC')
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim(),
+  )
   .pipe(
     z
       .string()

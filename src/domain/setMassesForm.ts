@@ -1,25 +1,10 @@
 import { z } from 'zod';
-import { bodyMassField, loadField, optionalField } from './fields';
+import { bodyMassField, loadField, optionalField, unlessUntouched } from './fields';
 import type { LiftSet } from './records';
 import { fromKg, type MassUnit } from './units';
 
 type Masses = Pick<LiftSet, 'loadKg' | 'bodyMassKg'>;
 type MassTexts = Record<keyof Masses, string>;
-
-/** A field left as it was keeps the stored mass, which the shown unit may only approximate. */
-function unlessUntouched<T>(
-  field: z.ZodType<T, string>,
-  shown: string,
-  stored: T,
-): z.ZodType<T, string> {
-  return z.string().transform((text, context) => {
-    if (text === shown) return stored;
-    const read = field.safeParse(text);
-    if (read.success) return read.data;
-    for (const { message } of read.error.issues) context.addIssue(message);
-    return z.NEVER;
-  });
-}
 
 /** The form that corrects a set's load and body mass. */
 export function setMassesForm(

@@ -56,8 +56,8 @@ test('an optional field may be empty, but not wrong', () => {
   expect(messageOf(reps, '2.5')).toBe('Enter a whole number from 1 to 100.');
 });
 
-test('a name loses its stray spaces and must keep a letter', () => {
-  expect(nameField.parse('  Test \u00a0Athlete\n')).toBe('Test Athlete');
+test('a name loses stray spaces and control characters, and must keep a letter', () => {
+  expect(nameField.parse('  Test \u00a0Athlete\u001b\n')).toBe('Test Athlete');
   expect(messageOf(nameField, '   ')).toBe('Enter a name.');
   expect(messageOf(nameField, 'x'.repeat(61))).toBe('Use at most 60 characters.');
 });

@@ -44,11 +44,17 @@ describe('groups', () => {
 });
 
 describe('the athlete form', () => {
-  const submit = (typed: object) =>
-    athleteFormSchema({ unit: 'lb', thisYear: 2027, knownGroups: ['U18'] }).safeParse({
-      ...athleteFormValues(null, 'lb'),
+  const submit = (typed: object, athlete = null) =>
+    athleteFormSchema(athlete, { unit: 'lb', thisYear: 2027, knownGroups: ['U18'] }).safeParse({
+      ...athleteFormValues(athlete, 'lb'),
       ...typed,
     });
+
+  test.each([20, 80, 250])('keeps %d kg exactly when it is saved in pounds', (bodyMassKg) => {
+    expect(submit({ notes: 'Edited' }, { name: 'Ann', bodyMassKg }).data.bodyMassKg).toBe(
+      bodyMassKg,
+    );
+  });
 
   test('needs a name alone', () => {
     expect(submit({ name: ' Ann ' }).data).toEqual({

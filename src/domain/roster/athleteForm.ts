@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { bodyMassField, nameField, notesField, numberField, optionalField } from '../fields';
+import {
+  bodyMassField,
+  nameField,
+  notesField,
+  numberField,
+  optionalField,
+  unlessUntouched,
+} from '../fields';
 import { LIMITS, type Athlete } from '../records';
 import { fromKg, type MassUnit } from '../units';
 import { createGroupSpeller } from './groups';
@@ -34,15 +41,18 @@ interface FormSetting {
   knownGroups: readonly string[];
 }
 
-export function athleteFormSchema({
-  unit,
-  thisYear,
-  knownGroups,
-}: FormSetting): z.ZodType<Profile, AthleteFormValues> {
+export function athleteFormSchema(
+  athlete: Profile | null,
+  { unit, thisYear, knownGroups }: FormSetting,
+): z.ZodType<Profile, AthleteFormValues> {
   return z
     .object({
       name: nameField,
-      bodyMass: optionalField(bodyMassField(unit)),
+      bodyMass: unlessUntouched(
+        optionalField(bodyMassField(unit)),
+        athleteFormValues(athlete, unit).bodyMass,
+        athlete?.bodyMassKg ?? null,
+      ),
       birthYear: optionalField(
         numberField({ min: LIMITS.birthYear.min, max: thisYear, whole: true }),
       ),

@@ -15,6 +15,6 @@ export function useAthleteForm(athlete: Profile | null, knownGroups: string[] = 
   const thisYear = new Date().getFullYear();
   return useForm({
     defaultValues: athleteFormValues(athlete, unit),
-    resolver: zodResolver(athleteFormSchema({ unit, thisYear, knownGroups })),
+    resolver: zodResolver(athleteFormSchema(athlete, { unit, thisYear, knownGroups })),
   });
 }

@@ -121,6 +121,15 @@ describe('a grind that stalls', () => {
   const stalled = (firstM: number, stallS = 0.6, sagM = 0) =>
     sequence(stroke(firstM, 0.9), stroke(-sagM, stallS), stroke(0.5 - firstM + sagM, 0.9));
 
+  test('takes in its last few centimetres after a long stall, but not a rerack', () => {
+    const rise = (firstM, lastM) =>
+      track(recorded([stroke(-0.55, 1), stroke(firstM, 1.8), pause(1.5), stroke(lastM, 0.5)])).at(
+        -1,
+      )?.measures.distanceM;
+    expect(rise(0.48, 0.07)).toBeCloseTo(0.55, 2);
+    expect(rise(0.5, 0.07)).toBeCloseTo(0.5, 2);
+  });
+
   test('is one repetition where its parts make up the lowering', () => {
     always(
       fc.property(

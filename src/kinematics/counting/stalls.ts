@@ -9,8 +9,11 @@ export const DEEPEST_SAG_M = 0.06;
 /** The ranges of one lifter's full repetitions differ by less than this share. */
 const RANGE_TOLERANCE = 0.15;
 
-/** A nearly whole part takes in a small one only if that halves what it lacks of its lowering. */
-const MENDED_SHARE = 0.5;
+/**
+ * A nearly whole part takes in a small one only if that leaves this share of what it lacked of its
+ * lowering. After a wait the small one could be a rerack, so it has to fit better.
+ */
+const MENDED_SHARE = { afterHitch: 0.5, afterStall: 0.2 };
 
 /** The parts of a grind average less than this. */
 const GRIND_VELOCITY_MS = 0.35;
@@ -49,11 +52,9 @@ export function resumes(first: Stroke, next: Stroke, { usualM, loweredM }: Range
     rangesM.some((rangeM) => Math.abs(heightM / rangeM - 1) <= RANGE_TOLERANCE);
   const wholeM = partsM.find(isWhole);
   if (wholeM !== undefined) {
-    return (
-      isHitch &&
-      loweredM !== null &&
-      Math.abs(loweredM - totalM) < MENDED_SHARE * (loweredM - wholeM)
-    );
+    if (!isGrind || loweredM === null || heightOf(first) <= SLACK_M) return false;
+    const share = isHitch ? MENDED_SHARE.afterHitch : MENDED_SHARE.afterStall;
+    return Math.abs(loweredM - totalM) < share * (loweredM - wholeM);
   }
   // Parts that fall short of the range may have a third still to come.
   return isWhole(totalM) || (isGrind && totalM < Math.max(...rangesM));

@@ -6,11 +6,9 @@ import { datedId, dayOf, monthOf } from './store/layout';
 import type { Store } from './store/store';
 import { bodyMassAfterMove } from '@/domain/movedSet';
 import { LIMITS, type LiftSet, type Session } from '@/domain/records';
+import { SAME_VISIT_MS } from '@/domain/training/workout';
 
 type Lifter = Pick<Session, 'athleteId' | 'exerciseId'>;
-
-/** A moved set joins a session that began within this time of it. */
-const SAME_VISIT_MS = 3 * 60 * 60 * 1000;
 
 export function createSets(store: Store): Logbook['sets'] {
   const { records, disk } = store;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { liftSetSchema, sessionSchema, type LiftSet, type Session } from '../records';
 
 /** After a longer break, lifting belongs to another visit to the gym, and so to a new session. */
-const SAME_VISIT_MS = 3 * 60 * 60 * 1000;
+export const SAME_VISIT_MS = 3 * 60 * 60 * 1000;
 
 const planSchema = sessionSchema
   .pick({ exerciseId: true, mode: true, lossLimitPct: true, restSec: true, zone: true })

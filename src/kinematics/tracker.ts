@@ -57,6 +57,10 @@ export class MovementTracker {
     return Math.min(this.nowMs - this.restingSinceMs, this.strokes.heardForMs);
   }
 
+  get captureIsFull(): boolean {
+    return this.capture !== null && this.nowMs - this.capture.fromMs >= LAB_CAPTURE_LIMIT_MS;
+  }
+
   /** Takes one notification, unless it is cut mid-frame. A `direction` of -1 turns the cord over. */
   feed(bytes: Uint8Array, direction: 1 | -1 = 1): void {
     const { length } = bytes;

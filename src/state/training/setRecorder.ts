@@ -5,13 +5,7 @@ import type { RepFacts } from '@/domain/deriveSet';
 import type { Repetition, SetWithReps, Trace } from '@/domain/records';
 import { captureWarning, stillMovement } from '@/domain/training/labCapture';
 import { callFor } from '@/domain/training/repCue';
-import {
-  judgeMovements,
-  LAB_CAPTURE_LIMIT_MS,
-  looksLikeRepetition,
-  MovementTracker,
-  type Movement,
-} from '@/kinematics';
+import { judgeMovements, looksLikeRepetition, MovementTracker, type Movement } from '@/kinematics';
 
 /** Turns the encoder's movements into the repetitions of a set: judges, cues, then saves each. */
 export class SetRecorder {
@@ -19,7 +13,6 @@ export class SetRecorder {
   /** The lifter's usual range in earlier sets. */
   historyRangeM: number | null = null;
   private open: OpenSet | null = null;
-  private captureFromMs = 0;
 
   constructor(
     private readonly logbook: Logbook,
@@ -35,15 +28,6 @@ export class SetRecorder {
     this.historyRangeM = historyRangeM;
     this.tracker.usualRangeM = judgeMovements(this.reps, historyRangeM).usualRangeM;
     return this.stored;
-  }
-
-  startCapture(): void {
-    this.captureFromMs = this.tracker.nowMs;
-    this.tracker.startCapture();
-  }
-
-  captureIsFull(): boolean {
-    return this.tracker.nowMs - this.captureFromMs >= LAB_CAPTURE_LIMIT_MS;
   }
 
   /** Ends a Lab capture and stores it. Returns a warning for the user, if it deserves one. */

@@ -116,7 +116,7 @@ export class Training {
   }
 
   startCapture(): void {
-    this.recorder.startCapture();
+    this.recorder.tracker.startCapture();
     this.show({ capturing: true });
   }
 
@@ -172,11 +172,10 @@ export class Training {
   }
 
   private onFrames(bytes: Uint8Array, direction: 1 | -1): void {
-    const { running, capturing } = this.store.getState();
-    if (!running) return;
+    if (!this.store.getState().running) return;
     const { tracker } = this.recorder;
     tracker.feed(bytes, direction);
-    if (capturing && this.recorder.captureIsFull()) this.stopCapture();
+    if (tracker.captureIsFull) this.stopCapture();
     if (tracker.stillForMs >= this.stillnessToEndMs) this.endSet(Date.now() - tracker.stillForMs);
   }
 
